@@ -1,0 +1,103 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {makeStyles, MAX_CONTENT_WIDTH, radius, space} from '../theme';
+import {Appear} from './Appear';
+import {IconButton} from './IconButton';
+import {Text} from './Text';
+
+interface Props {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Rises from the bottom. iOS shows one at a time, so close one before opening the next. */
+export function Sheet({
+  visible,
+  title,
+  onClose,
+  children,
+}: Props): ReactElement | null {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  if (!visible) {
+    return null;
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, {paddingTop: insets.top + space.xxl}]}>
+        <Appear style={styles.sheet}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.content,
+              {paddingBottom: insets.bottom + space.xl},
+            ]}>
+            <View style={styles.header}>
+              <Text
+                variant="figure"
+                role="heading"
+                aria-level={2}
+                style={styles.title}>
+                {title}
+              </Text>
+              <IconButton
+                icon="close"
+                label={t('common.close')}
+                onPress={onClose}
+              />
+            </View>
+            {children}
+          </ScrollView>
+        </Appear>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  scrim: {flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim},
+  sheet: {
+    zIndex: 1,
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    backgroundColor: colors.page,
+  },
+  content: {gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.md},
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    marginEnd: -space.sm,
+    marginBottom: -space.sm,
+  },
+  title: {flex: 1, paddingVertical: 10},
+}));

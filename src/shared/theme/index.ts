@@ -1,0 +1,5 @@
+export {makeStyles} from './makeStyles';
+export type {Palette, Tone} from './palettes';
+export * from './scales';
+export * from './textScale';
+export {useColors} from './useColors';
