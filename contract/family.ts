@@ -1,0 +1,98 @@
+import type {
+  Instant,
+  Mode,
+  PlanId,
+  Platform,
+  ProtectedChannel,
+  Role,
+  Subscription,
+} from './vocabulary';
+
+export const familyPaths = {
+  user: (userId: string): string => `users/${userId}`,
+  membership: (userId: string): string => `memberships/${userId}`,
+  family: (familyId: string): string => `families/${familyId}`,
+  members: (familyId: string): string => `families/${familyId}/members`,
+  devices: (familyId: string): string => `families/${familyId}/devices`,
+  subscription: (familyId: string): string => `subscriptions/${familyId}`,
+};
+
+export interface User {
+  id: string;
+  authSubject: string;
+  displayName: string;
+  locale: string;
+  createdAt: Instant;
+}
+
+/** Leads from an account to its family. The security rules read it, so it mirrors the member's role and mode. */
+export interface Membership {
+  familyId: string;
+  memberId: string;
+  role: Role;
+  mode: Mode;
+}
+
+export interface Family {
+  id: string;
+  name: string;
+  adminUserId: string;
+  planId: PlanId;
+  deviceLimit: number;
+  /** Counts the phones that have gone. A family key made at a lower count is due for replacement. */
+  departures: number;
+  createdAt: Instant;
+}
+
+export interface Member {
+  id: string;
+  familyId: string;
+  userId: string;
+  displayName: string;
+  role: Role;
+  mode: Mode;
+  /** The member who last chose the mode. */
+  modeSetBy: string | null;
+  trustedRecipientIds: string[];
+  trustedNumberCount: number;
+  joinedAt: Instant;
+}
+
+export type ChannelStatus =
+  | 'on'
+  | 'needsPermission'
+  | 'needsPremium'
+  | 'notInMode'
+  /** Switched on, but something else on the phone gets round it or stopped it. */
+  | 'interrupted'
+  /** The platform gives no way to tell. */
+  | 'unconfirmed';
+
+/** The fields of a device that its own phone writes. */
+export interface DeviceHealth {
+  pushToken: string;
+  lastSeenAt: Instant;
+  permissions: Record<ProtectedChannel | 'notify', boolean>;
+  channels: Record<ProtectedChannel, ChannelStatus>;
+  /** Whether a family alert reaches this phone promptly while the app is closed. */
+  alertsWhileClosed: boolean;
+  /** The mode that the phone really enforces, or null before its first report. */
+  appliedMode: Mode | null;
+  /** The family's list changes that the phone has taken in. */
+  appliedListRevision: number;
+}
+
+export interface Device extends DeviceHealth {
+  id: string;
+  memberId: string;
+  userId: string;
+  platform: Platform;
+  model: string;
+  /** The phone's claim, relayed by the server. Only linking makes it trusted. */
+  publicKey: string;
+  addedAt: Instant;
+}
+
+export interface FamilySubscription extends Subscription {
+  familyId: string;
+}

@@ -1,0 +1,59 @@
+rules_version = '2';
+
+// Whatever is not allowed here is denied. Cloud Functions bypass these rules.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isUser(userId) {
+      return request.auth != null && request.auth.uid == userId;
+    }
+
+    function membership() {
+      return get(/databases/$(database)/documents/memberships/$(request.auth.uid)).data;
+    }
+
+    function inFamily(familyId) {
+      return request.auth != null && membership().familyId == familyId;
+    }
+
+    function isAdult() {
+      return membership().mode != 'kid';
+    }
+
+    function isText(value, longest) {
+      return value is string && value.size() >= 1 && value.size() <= longest;
+    }
+
+    match /users/{userId} {
+      allow get: if isUser(userId);
+      allow update: if isUser(userId)
+        && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['displayName', 'locale'])
+        && isText(request.resource.data.displayName, 40)
+        && isText(request.resource.data.locale, 35);
+    }
+
+    match /memberships/{userId} {
+      allow get: if isUser(userId);
+    }
+
+    match /subscriptions/{familyId} {
+      allow get: if inFamily(familyId);
+    }
+
+    match /families/{familyId} {
+      allow get: if inFamily(familyId);
+
+      match /members/{memberId} {
+        allow read: if inFamily(familyId);
+      }
+
+      match /devices/{deviceId} {
+        allow read: if inFamily(familyId);
+      }
+
+      match /alerts/{alertId} {
+        allow read: if inFamily(familyId)
+          && (isAdult() || resource.data.memberId == membership().memberId);
+      }
+    }
+  }
+}

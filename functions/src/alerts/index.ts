@@ -1,0 +1,3 @@
+export const alertHandlers = {};
+
+export const alertJobs = {};

@@ -1,0 +1,3 @@
+export const communityHandlers = {};
+
+export const communityJobs = {};

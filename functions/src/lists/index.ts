@@ -1,0 +1,3 @@
+export const listHandlers = {};
+
+export const listJobs = {};

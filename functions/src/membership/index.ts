@@ -1,0 +1,3 @@
+export const membershipHandlers = {};
+
+export const membershipJobs = {};

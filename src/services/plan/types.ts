@@ -1,0 +1,14 @@
+import type {Subscription} from '@kithbell/contract/vocabulary';
+import type {Service, Watched} from '../core/types';
+
+export type PurchaseOutcome = 'upgraded' | 'cancelled' | 'failed';
+
+/** The plan and its device limit are on the household's family. */
+export interface Plan extends Service {
+  onSale: boolean;
+  /** `lapsed`: the family had premium and is now on the free plan. */
+  state: Watched<{subscription: Subscription; lapsed: boolean}>;
+  /** A refused joiner passes their live invite code to upgrade that family. */
+  upgrade(inviteCode?: string): Promise<PurchaseOutcome>;
+  restore(inviteCode?: string): Promise<'upgraded' | 'nothingToRestore'>;
+}
