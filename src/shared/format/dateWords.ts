@@ -1,43 +1,41 @@
+import {DAY, HOUR, MINUTE} from '@kithbell/contract/time';
+import type {Instant} from '@kithbell/contract/vocabulary';
 import type {TFunction} from 'i18next';
 
-const MINUTE = 60_000;
-const HOUR = 60 * MINUTE;
-const DAY = 24 * HOUR;
 const RELATIVE_UP_TO = 30 * DAY;
 
-/** Each takes milliseconds since 1970. */
 export interface DateWords {
   /** "just now", "2 hours ago", or "on" and the date once it is a month old. */
-  ago: (at: number) => string;
+  ago: (at: Instant) => string;
   /** "Today", "Yesterday" or the date. */
-  day: (at: number) => string;
-  date: (at: number) => string;
-  time: (at: number) => string;
-  dateTime: (at: number) => string;
+  day: (at: Instant) => string;
+  date: (at: Instant) => string;
+  time: (at: Instant) => string;
+  dateTime: (at: Instant) => string;
 }
 
-export function startOfDay(at: number): number {
+export function startOfDay(at: Instant): Instant {
   return new Date(at).setHours(0, 0, 0, 0);
 }
 
 export function dateWords(
   t: TFunction,
   language: string,
-  now: number,
+  now: Instant,
 ): DateWords {
-  const date = (at: number): string =>
+  const date = (at: Instant): string =>
     new Date(at).toLocaleDateString(language, {
       day: 'numeric',
       month: 'long',
       year: 'numeric',
     });
-  const time = (at: number): string =>
+  const time = (at: Instant): string =>
     new Date(at).toLocaleTimeString(language, {
       hour: 'numeric',
       minute: '2-digit',
     });
 
-  function day(at: number): string {
+  function day(at: Instant): string {
     // Rounded, because a day on which the clocks change isn't 24 hours long.
     const daysAgo = Math.round((startOfDay(now) - startOfDay(at)) / DAY);
     if (daysAgo === 0) {
@@ -46,7 +44,7 @@ export function dateWords(
     return daysAgo === 1 ? t('common.time.yesterday') : date(at);
   }
 
-  function ago(at: number): string {
+  function ago(at: Instant): string {
     const age = now - at;
     if (age < MINUTE) {
       return t('common.time.justNow');

@@ -1,4 +1,5 @@
 import {useRef, useState} from 'react';
+import {isRefusal} from '@kithbell/contract/errors';
 import {useTranslation} from 'react-i18next';
 import {useToast} from '../components/Toast';
 import {describeError} from '../format/describeError';
@@ -36,6 +37,9 @@ export function useAction<Args extends unknown[] = []>(
     try {
       await work(...args);
     } catch (cause) {
+      if (!isRefusal(cause)) {
+        console.error(cause);
+      }
       const message = describeError(t, cause);
       setError(message);
       if (!inline) {

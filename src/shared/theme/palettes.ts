@@ -20,6 +20,9 @@ export interface Palette {
   neutral: string;
   neutralTint: string;
   scrim: string;
+  /** For pictures only, never behind text. */
+  hill: string;
+  lamp: string;
 }
 
 /** A colour with a meaning. Each has a strong form and a tint to draw it on. */
@@ -46,6 +49,8 @@ export const light: Palette = {
   neutral: '#4D4A62',
   neutralTint: '#EFECE4',
   scrim: 'rgba(0, 0, 0, 0.55)',
+  hill: '#C5C0F4',
+  lamp: '#FBD479',
 };
 
 export const dark: Palette = {
@@ -69,4 +74,6 @@ export const dark: Palette = {
   neutral: '#C2C4DE',
   neutralTint: '#2B2E52',
   scrim: 'rgba(0, 0, 0, 0.55)',
+  hill: '#3B4088',
+  lamp: '#FBC65A',
 };
