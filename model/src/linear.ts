@@ -1,0 +1,67 @@
+/** One printable character a weight, read in place: nothing to parse at start-up. */
+export interface Weights {
+  levels: string;
+  step: number;
+}
+
+/** The margins at which a score reaches 0.5 and 0.8. */
+export interface Thresholds {
+  suspicious: number;
+  scam: number;
+}
+
+export type LinearModel = Weights & Thresholds;
+
+export interface Features {
+  /** Hashed n-grams. Each group is scaled, so length alone is no evidence. */
+  gramGroups: number[][];
+  /** Hashed designed signals. */
+  signals: number[];
+}
+
+export const ZERO_LEVEL = 80;
+export const HASH_SEED = 0x811c9dc5 | 0;
+
+/** One step of FNV-1a. */
+export function mix(hash: number, value: number): number {
+  return Math.imul(hash ^ value, 0x01000193);
+}
+
+export function hashOf(text: string, seed = HASH_SEED): number {
+  let hash = seed;
+  for (let at = 0; at < text.length; at++) {
+    hash = mix(hash, text.charCodeAt(at));
+  }
+  return hash;
+}
+
+export function slotOf(hash: number, slots: number): number {
+  return (hash >>> 0) % slots;
+}
+
+export function gramScale(count: number): number {
+  return 3 / Math.sqrt(count + 12);
+}
+
+/** Levels are squared, which keeps the many small weights precise. */
+export function sumOf(weights: Weights, hashes: readonly number[]): number {
+  const {levels, step} = weights;
+  let sum = 0;
+  for (const hash of hashes) {
+    const level = levels.charCodeAt(slotOf(hash, levels.length)) - ZERO_LEVEL;
+    sum += level < 0 ? -level * level : level * level;
+  }
+  return sum * step;
+}
+
+export function marginOf(weights: Weights, features: Features): number {
+  return features.gramGroups.reduce(
+    (sum, grams) => sum + sumOf(weights, grams) * gramScale(grams.length),
+    sumOf(weights, features.signals),
+  );
+}
+
+export function calibrate(thresholds: Thresholds, margin: number): number {
+  const {suspicious, scam} = thresholds;
+  return 1 / (1 + 4 ** ((suspicious - margin) / (scam - suspicious)));
+}

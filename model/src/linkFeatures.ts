@@ -1,0 +1,134 @@
+import {cheapSuffixes} from './lexicon/hosts';
+import {BRANDS, LURES} from './lexicon/linkWords';
+import {hashOf, HASH_SEED, mix, type Features} from './linear';
+import {ADDRESS_SUFFIX, partsOf, type LinkParts} from './linkParts';
+import type {Link} from './subjects';
+import {wordFinder} from './wordFinder';
+
+export type SuffixKind = 'address' | 'cheap' | 'country' | 'tenant' | 'generic';
+
+const COUNTRY_SUFFIX =
+  /^((com?|org?|net?|ac|edu?|gov?|gob|gv|mil|sch|k12|ltd|nic|gub)\.)?[a-z]{2}$/;
+const PATH_SEED = hashOf('path');
+const SUBDOMAIN_SEED = hashOf('subdomain');
+
+export const brandsIn = wordFinder(BRANDS);
+export const luresIn = wordFinder(LURES);
+
+export function suffixKind(suffix: string): SuffixKind {
+  if (suffix === ADDRESS_SUFFIX) {
+    return 'address';
+  }
+  if (cheapSuffixes().has(suffix)) {
+    return 'cheap';
+  }
+  if (COUNTRY_SUFFIX.test(suffix)) {
+    return 'country';
+  }
+  return suffix.includes('.') ? 'tenant' : 'generic';
+}
+
+export interface LinkReading {
+  features: Features;
+  /** Whether a person could point at something wrong with the address. */
+  hasWarningSign: boolean;
+}
+
+export function readLink(link: Link): LinkReading {
+  const parts = partsOf(link);
+  const {subdomain, name, suffix, path} = parts;
+  const kind = suffixKind(suffix);
+  const brand = brandPlace(parts);
+  const nameLures = Math.min(luresIn(name).length, 2);
+  const subdomainLures = Math.min(luresIn(subdomain).length, 2);
+  // A brand's bare name under a country's suffix is usually its local site.
+  const isLocalSite = brand === 'whole' && kind === 'country';
+  const signals = [
+    'bias',
+    `kind ${kind}`,
+    // Which countries lean to scam is an accident of the training lists.
+    `suffix ${kind === 'country' ? kind : suffix}`,
+    `brand ${brand}`,
+    `brand ${brand} ${kind}`,
+    `brand ${brand} lures ${nameLures} ${subdomainLures}`,
+    `lures ${nameLures} ${kind} ${name.includes('-')}`,
+    ...shapeOf('name', name),
+    ...shapeOf('subdomain', subdomain),
+    `depth ${subdomain ? countOf(subdomain, /\./g, 3) : 'none'} ${kind}`,
+    ...(path ? pathSignals(path, kind) : []),
+  ];
+  return {
+    features: {
+      gramGroups: [
+        letterGrams(isLocalSite ? '' : name, HASH_SEED),
+        letterGrams(subdomain, SUBDOMAIN_SEED),
+        pathGrams(path),
+      ],
+      signals: signals.map(signal => hashOf(signal)),
+    },
+    hasWarningSign:
+      (brand !== 'none' && !isLocalSite) ||
+      nameLures > 0 ||
+      (kind !== 'country' && kind !== 'generic' && subdomainLures > 0),
+  };
+}
+
+function brandPlace({subdomain, name, path}: LinkParts): string {
+  const inName = brandsIn(name);
+  if (inName.length > 0) {
+    return inName.includes(name) ? 'whole' : 'name';
+  }
+  if (brandsIn(subdomain).length > 0) {
+    return 'subdomain';
+  }
+  return brandsIn(path).length > 0 ? 'path' : 'none';
+}
+
+function countOf(text: string, pattern: RegExp, most: number): number {
+  return Math.min(text.match(pattern)?.length ?? 0, most);
+}
+
+function shapeOf(part: string, text: string): string[] {
+  if (!text) {
+    return [];
+  }
+  return [
+    `${part} length ${Math.min(Math.floor(text.length / 3), 12)}`,
+    `${part} hyphens ${countOf(text, /-/g, 4)}`,
+    `${part} digits ${countOf(text, /\d/g, 7)}`,
+    `${part} numbers ${countOf(text, /\d+/g, 4)}`,
+    `${part} clusters ${countOf(text, /[b-df-hj-np-tv-xz]{4}/g, 3)}`,
+    `${part} rare letters ${countOf(text, /[jqxz]/g, 4)}`,
+  ];
+}
+
+function pathSignals(path: string, kind: SuffixKind): string[] {
+  return [
+    `path ${kind}`,
+    `path depth ${countOf(path, /\//g, 6)}`,
+    `path in site internals ${/wp-(content|includes|admin)|\.well-known/.test(path)}`,
+  ];
+}
+
+/** Every run of three to five characters. */
+function letterGrams(text: string, seed: number): number[] {
+  const padded = `^${text.replace(/\d/g, '0')}$`;
+  const grams: number[] = [];
+  for (let from = 0; from + 3 <= padded.length; from++) {
+    const end = Math.min(from + 5, padded.length);
+    let hash = seed;
+    for (let at = from; at < end; at++) {
+      hash = mix(hash, padded.charCodeAt(at));
+      if (at - from >= 2) {
+        grams.push(hash);
+      }
+    }
+  }
+  return grams;
+}
+
+function pathGrams(path: string): number[] {
+  return (path.match(/[a-z\d]+/g) ?? []).map(word =>
+    hashOf(/\d/.test(word) ? `#${word.length >> 2}` : word, PATH_SEED),
+  );
+}

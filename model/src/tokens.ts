@@ -1,0 +1,61 @@
+import {plainLetters} from './plainLetters';
+
+export const LINK_TOKEN = '_link';
+
+const PLAIN_WORD = /^[a-z]+$/;
+const LINK_START = /https?:\/\/|www\./;
+const BARE_LINK =
+  /[a-z\d]\.([a-z]{2,10}\/[\w?#]|(com|net|org|gov|edu|info|co\.uk|xyz|top)\b)/;
+const EMAIL = /\w@[\w-]+\./;
+const PIECES = /[$£€₹₱]\d[\d,.]*|\d[\d,.:/-]*\d[a-z]*[$£€]?|[a-z\d]+|[!?%]/g;
+const CURRENCY = /[$£€₹₱]|^(rs|inr|usd|gbp|eur|aud|php|aed|npr)\d*$|^p\d+$/;
+const DIGIT_FOR_LETTER = /^(?=.{4,16}$)[a-z]*([01][a-z]+){1,3}$/;
+
+/** A message's words in plain letters, with links and numbers reduced to their kind. */
+export function tokensOf(text: string): string[] {
+  const tokens: string[] = [];
+  for (const chunk of plainLetters(text).replace(/['’`]/g, '').split(/\s+/)) {
+    if (PLAIN_WORD.test(chunk)) {
+      tokens.push(CURRENCY.test(chunk) ? '_money' : chunk);
+      continue;
+    }
+    const linkAt = chunk.search(LINK_START);
+    if (linkAt < 0 && EMAIL.test(chunk)) {
+      tokens.push('_email');
+    } else if (linkAt < 0 && BARE_LINK.test(chunk)) {
+      tokens.push(LINK_TOKEN);
+    } else {
+      const wording = linkAt < 0 ? chunk : chunk.slice(0, linkAt);
+      wording.match(PIECES)?.forEach(piece => tokens.push(kindOf(piece)));
+      if (linkAt >= 0) {
+        tokens.push(LINK_TOKEN);
+      }
+    }
+  }
+  return tokens;
+}
+
+function kindOf(piece: string): string {
+  if (CURRENCY.test(piece)) {
+    return '_money';
+  }
+  const digits = piece.replace(/\D/g, '');
+  if (!digits) {
+    return piece;
+  }
+  if (DIGIT_FOR_LETTER.test(piece)) {
+    return piece.replace(/0/g, 'o').replace(/1/g, 'i');
+  }
+  if (/[a-z]/.test(piece)) {
+    return /\d[ap]m$/.test(piece) ? '_time' : '_reference';
+  }
+  if (digits.length >= 10 && digits.length <= 13) {
+    return /^0(9|87|70)\d{8,9}$/.test(digits) ? '_premium' : '_phone';
+  }
+  return piece.includes(':') ? '_time' : '_number';
+}
+
+/** Drops common English endings, so that "expires" and "expired" are one word. */
+export function stemOf(token: string): string {
+  return token.length > 4 ? token.replace(/(ing|ed|es|e|s)$/, '') : token;
+}
