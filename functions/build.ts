@@ -1,0 +1,3 @@
+import {bundleFunctions} from './bundle';
+
+void bundleFunctions('functions/src/index.ts', 'functions/build');
