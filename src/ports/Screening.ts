@@ -14,6 +14,8 @@ export interface IncomingCall extends FromNetwork {
   emergency: boolean;
   /** How long is left to answer. */
   budgetMs: number;
+  /** What the call table did with a call that the app started too late to answer. */
+  settled?: 'allow' | 'block';
 }
 
 export interface IncomingText extends FromNetwork {
