@@ -1,0 +1,31 @@
+import type {HealthAlertKind} from '@kithbell/contract/alerts';
+import type {ProtectedChannel} from '@kithbell/contract/vocabulary';
+import type {Transaction} from 'firebase-admin/firestore';
+import {randomUUID} from 'node:crypto';
+import {createAlert, type AlertStore} from './alertDocument';
+import type {AlertAudience} from './recipients';
+
+export interface HealthProblem {
+  kind: HealthAlertKind;
+  memberId: string;
+  deviceId: string;
+  /** The channel that went off. */
+  channel?: ProtectedChannel;
+}
+
+/** Reads nothing, so it can follow the transaction's other writes. */
+export function raiseHealthAlert(
+  transaction: Transaction,
+  store: AlertStore,
+  audience: AlertAudience,
+  {kind, memberId, deviceId, channel}: HealthProblem,
+): void {
+  createAlert(transaction, store, audience, {
+    id: randomUUID(),
+    kind,
+    memberId,
+    deviceId,
+    channel: channel ?? 'manual',
+    verdict: 'unknown',
+  });
+}
