@@ -26,8 +26,7 @@ service cloud.firestore {
     match /users/{userId} {
       allow get: if isUser(userId);
       allow update: if isUser(userId)
-        && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['displayName', 'locale'])
-        && isText(request.resource.data.displayName, 40)
+        && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['locale'])
         && isText(request.resource.data.locale, 35);
     }
 
@@ -48,6 +47,22 @@ service cloud.firestore {
 
       match /devices/{deviceId} {
         allow read: if inFamily(familyId);
+      }
+
+      match /keys/current {
+        allow get: if inFamily(familyId);
+      }
+
+      match /keyLinks/{deviceId} {
+        allow read: if inFamily(familyId);
+      }
+
+      match /keyGrants/{grantId} {
+        allow read: if inFamily(familyId) && isUser(resource.data.userId);
+      }
+
+      match /listState/head {
+        allow get: if inFamily(familyId);
       }
 
       match /alerts/{alertId} {

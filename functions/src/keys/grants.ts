@@ -1,0 +1,56 @@
+import type {CallInput} from '@kithbell/contract/calls';
+import {familyPaths, type Device} from '@kithbell/contract/family';
+import {grantAddress, keyPaths, type KeyGrant} from '@kithbell/contract/keys';
+import type {Firestore, Transaction} from 'firebase-admin/firestore';
+import {createHash} from 'node:crypto';
+import {requireAdult, requireMember, type Actor} from '../core/access';
+import type {Handler} from '../core/types';
+
+export async function readPhones(
+  db: Firestore,
+  familyId: string,
+  transaction: Transaction,
+): Promise<Map<string, Device>> {
+  const {docs} = await transaction.get(
+    db.collection(familyPaths.devices(familyId)),
+  );
+  return new Map(docs.map(phone => [phone.id, phone.data() as Device]));
+}
+
+/** The id comes from the verified sender, so that no phone can overwrite another's grant. */
+export async function storeGrants(
+  db: Firestore,
+  transaction: Transaction,
+  sender: Actor,
+  phones: Map<string, Device>,
+  {revision, grants}: CallInput<'sendKeyGrants'>,
+): Promise<void> {
+  const stored = db.collection(keyPaths.grants(sender.familyId));
+  const addressed = grants.map(grant => ({
+    ...grant,
+    reference: stored.doc(
+      createHash('sha256')
+        .update(grantAddress(sender.device.id, grant.deviceId))
+        .digest('hex'),
+    ),
+  }));
+  const earlier = await transaction.getAll(
+    ...addressed.map(({reference}) => reference),
+  );
+  addressed.forEach(({reference, deviceId, wrapped}, index) => {
+    const userId = phones.get(deviceId)?.userId;
+    const before = earlier[index]?.data() as KeyGrant | undefined;
+    if (userId && revision >= (before?.revision ?? 0)) {
+      const grant: KeyGrant = {deviceId, userId, revision, wrapped};
+      transaction.set(reference, grant);
+    }
+  });
+}
+
+export const sendKeyGrants: Handler<'sendKeyGrants'> = (input, caller, {db}) =>
+  db.runTransaction(async transaction => {
+    const sender = await requireMember(db, caller, transaction);
+    requireAdult(sender);
+    const phones = await readPhones(db, sender.familyId, transaction);
+    await storeGrants(db, transaction, sender, phones, input);
+  });
