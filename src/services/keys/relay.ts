@@ -1,0 +1,113 @@
+import {Refusal} from '@kithbell/contract/errors';
+import {
+  keyPaths,
+  type KeyGrant,
+  type KeyNotice,
+  type Link,
+} from '@kithbell/contract/keys';
+import {SECOND} from '@kithbell/contract/time';
+import {
+  collection,
+  doc,
+  onSnapshot,
+  query,
+  where,
+  type Query,
+} from 'firebase/firestore';
+import {createStore} from 'zustand/vanilla';
+import {keepListening} from '../core/listen';
+import type {Core, Watched} from '../core/types';
+
+/** What the server holds for this phone, none of it trusted. Each part is missing until heard. */
+export interface Relayed {
+  notice?: KeyNotice | null;
+  grants?: Map<string, KeyGrant>;
+  links?: Map<string, Link>;
+}
+
+export interface Relay {
+  state: Watched<Relayed>;
+  /** Returns a function that stops listening. */
+  listen(familyId: string, userId: string): () => void;
+  /** Resolves once every part has been heard, or rejects with `unavailable`. */
+  heard(): Promise<void>;
+}
+
+const PATIENCE = 15 * SECOND;
+
+// Offline, Firestore answers "nothing" from its empty cache. This option also
+// reports the server's answer when that turns out to be the same.
+const WITH_SOURCE = {includeMetadataChanges: true};
+
+export function createRelay({ports, lifetime, identity}: Core): Relay {
+  const state = createStore<Relayed>(() => ({}));
+
+  function watch(part: 'grants' | 'links', source: Query): () => void {
+    return keepListening(lifetime, onError =>
+      onSnapshot(
+        source,
+        WITH_SOURCE,
+        ({docs, metadata}) => {
+          if (!metadata.fromCache) {
+            state.setState({
+              [part]: new Map(docs.map(each => [each.id, each.data()])),
+            });
+          }
+        },
+        onError,
+      ),
+    );
+  }
+
+  function listen(familyId: string, userId: string): () => void {
+    const db = ports.backend.firestore();
+    const stops = [
+      watch(
+        'grants',
+        query(
+          collection(db, keyPaths.grants(familyId)),
+          where('userId', '==', userId),
+          where('deviceId', '==', identity.deviceId()),
+        ),
+      ),
+      watch('links', collection(db, keyPaths.links(familyId))),
+      keepListening(lifetime, onError =>
+        onSnapshot(
+          doc(db, keyPaths.notice(familyId)),
+          WITH_SOURCE,
+          snapshot => {
+            if (!snapshot.metadata.fromCache) {
+              const notice = snapshot.data() as KeyNotice | undefined;
+              state.setState({notice: notice ?? null});
+            }
+          },
+          onError,
+        ),
+      ),
+    ];
+    return () => stops.forEach(stop => stop());
+  }
+
+  function heard(): Promise<void> {
+    return new Promise((resolve, reject) => {
+      const unsubscribe = state.subscribe(check);
+      const cancelTimer = lifetime.after(
+        ports.network.isOnline() ? PATIENCE : 0,
+        () => {
+          unsubscribe();
+          reject(new Refusal('unavailable'));
+        },
+      );
+      function check({notice, grants, links}: Relayed): void {
+        if (notice !== undefined && grants && links) {
+          unsubscribe();
+          cancelTimer();
+          resolve();
+        }
+      }
+      check(state.getState());
+    });
+  }
+
+  return {state, listen, heard};
+}
