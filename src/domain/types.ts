@@ -19,7 +19,10 @@ export type InputProblem =
   | 'missingAreaCode'
   | 'invalidLink'
   | 'unsupportedScheme'
-  | 'tooLong';
+  | 'tooLong'
+  | 'invalidEntry'
+  | 'emergencyNumber'
+  | 'sharedHost';
 
 export type Parsed<Value> = {value: Value} | {problem: InputProblem};
 
@@ -52,6 +55,8 @@ export type ReasonCode =
   | 'shortenedLink'
   | 'impersonation'
   | 'hiddenCaller'
+  | 'ambiguousNumber'
+  | 'nameOnly'
   | 'notTrusted'
   | 'emergencyWindow'
   | 'noWarningSigns'
@@ -108,7 +113,7 @@ export interface PartResult {
   role: 'sender' | 'link' | 'number' | 'wording';
   /** Null for the wording and for a hidden caller. */
   subject: Subject | null;
-  /** False for an emergency number and for a page on a shared host. */
+  /** False for an emergency number, a page on a shared host and a sender who cannot be told for sure. */
   reportable: boolean;
   verdict: Verdict;
   score: number;

@@ -1,0 +1,106 @@
+import {digitsOf} from './characters';
+import {validNumber} from './numbers';
+import {unique} from './unique';
+
+const MIN_DIGITS = 7;
+/** Fifteen digits, after a prefix for dialling abroad. */
+const MAX_DIGITS = 17;
+const MAX_GROUPS = 7;
+const CONTEXT_LENGTH = 40;
+
+const DIGIT_RUN = /(?:\(?\+ ?)?\(?\d(?:[ \t()./·•_-]{0,3}\d)*/g;
+const DATE_OR_AMOUNT =
+  /^(?:\d{1,2}([./-])\d{1,2}\1(?:\d\d){1,2}|(?:19|20)\d\d([./-])\d\d?\2\d\d?|\d+\.\d\d)(?: |$)/;
+const NAMED_AS_REFERENCE =
+  /(?:^|[^a-z])(?:order|tracking|parcel|package|shipment|invoice|receipt|ref|reference|confirmation|booking|ticket|case|claim|policy|account|acct|a\/c|card|txn|transaction|id|code|passcode|pin|otp|pedido|orden|factura|referencia|cuenta|c[oó]digo|clave|gu[ií]a|folio)(?:[ .:#-]+(?:number|num|no|id|is|n[uú]mero|es))*(?:\.? ?[:#-]* ?|: #)$/i;
+const ENDS_SENTENCE = /[a-z]{4}\. $/i;
+const NAMED_AS_CODE =
+  /^ (?:is your|is the|es [st]u|es el) [^.!?]*(?:code|pin|otp|password|c[oó]digo|clave)/i;
+/** Part of an amount, a masked account or a mixed identifier such as 1Z999. */
+const JOINED_BEFORE = /(?:[$€£¥₹#] ?|\*\*\*|xx|\d[a-zA-Z]+|\d,|[A-Z]-?)$/;
+const JOINED_AFTER = /^(?:[a-zA-Z]+\d|[A-Z]{2}\b|,\d{3}\b|%)/;
+const ASKS_TO_CALL = /(?:call|tel|phone|text|llam[ae])-?$/i;
+
+function isSomethingElse(before: string, after: string): boolean {
+  return (
+    (NAMED_AS_REFERENCE.test(before) && !ENDS_SENTENCE.test(before)) ||
+    (JOINED_BEFORE.test(before) && !ASKS_TO_CALL.test(before)) ||
+    NAMED_AS_CODE.test(after) ||
+    JOINED_AFTER.test(after)
+  );
+}
+
+function numberIn(written: string, region: string): string | null {
+  const digits = digitsOf(written);
+  if (
+    digits.length < MIN_DIGITS ||
+    digits.length > MAX_DIGITS ||
+    DATE_OR_AMOUNT.test(written)
+  ) {
+    return null;
+  }
+  const valid = validNumber(
+    written.includes('+') ? `+${digits}` : digits,
+    region,
+  );
+  // Where numbers are written with a leading 0, digits without one are a code. India leaves it off.
+  const lacksLeadingZero =
+    valid?.nationalNumber === digits &&
+    !['1', '91'].includes(valid.countryCallingCode) &&
+    digitsOf(valid.formatNational()) === `0${digits}`;
+  return valid && !lacksLeadingZero ? valid.number : null;
+}
+
+/** A run of digit groups can hold several numbers, or one beside a time or a count. */
+function numbersInRun(run: string, region: string): string[] {
+  const groups = run.split(/\s+|\/(?=[\d(][\d()-]{8})/);
+  const numbers: string[] = [];
+  let lastEnd = 0;
+  for (let start = 0; start < groups.length; start += 1) {
+    const standsOut = /^\(|.{7}/.test(groups[start] ?? '');
+    if (start < lastEnd || (start > lastEnd + 1 && !standsOut)) {
+      continue;
+    }
+    const furthest = Math.min(groups.length, start + MAX_GROUPS);
+    for (let end = furthest; end > start && lastEnd <= start; end -= 1) {
+      const number = numberIn(groups.slice(start, end).join(' '), region);
+      if (number) {
+        numbers.push(number);
+        lastEnd = end;
+      }
+    }
+  }
+  return numbers;
+}
+
+/**
+ * The phone numbers in plain prose, in E.164, without its codes, dates and
+ * order numbers. Digits that read differently in each region give `guesses`.
+ */
+export function findNumbers(
+  prose: string,
+  regions: readonly string[],
+): {numbers: string[]; guesses: string[]} {
+  const runs = [...prose.matchAll(DIGIT_RUN)]
+    .filter(({0: run, index = 0}) => {
+      const end = index + run.length;
+      return (
+        run.length >= MIN_DIGITS &&
+        (run.includes('+') ||
+          !isSomethingElse(
+            prose.slice(Math.max(0, index - CONTEXT_LENGTH), index),
+            prose.slice(end, end + CONTEXT_LENGTH),
+          ))
+      );
+    })
+    .map(([run]) => run);
+  const numbers: string[] = [];
+  const guesses: string[] = [];
+  for (const run of unique(runs)) {
+    const byRegion = regions.map(region => numbersInRun(run, region));
+    const all = unique(byRegion.flat());
+    const agreed = byRegion.some(found => found.length >= all.length);
+    (agreed ? numbers : guesses).push(...all);
+  }
+  return {numbers: unique(numbers), guesses};
+}

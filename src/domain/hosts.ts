@@ -1,0 +1,37 @@
+import {parse} from 'tldts';
+import {URL as WebAddress} from 'whatwg-url-minimum';
+import {isAscii} from './characters';
+import {letsSubdomains} from './sharedHosts';
+
+const PARSED_HOST = {extractHostname: false, validateHostname: false};
+const WITH_PRIVATE_SUFFIXES = {...PARSED_HOST, allowPrivateDomains: true};
+/** Real endings that the Public Suffix List leaves out. */
+const RESERVED_ENDINGS = ['example', 'test', 'invalid'];
+
+export function isAddress(host: string): boolean {
+  return /^(?:\[.*\]|\d+\.\d+\.\d+\.\d+)$/.test(host);
+}
+
+/** The part of a parsed host that one owner controls. */
+export function domainOf(host: string): string {
+  const {domain, publicSuffix, subdomain} = parse(host, WITH_PRIVATE_SUFFIXES);
+  if (!domain || isAddress(host)) {
+    return host;
+  }
+  if (publicSuffix?.includes('.') && domain === `www.${publicSuffix}`) {
+    return publicSuffix;
+  }
+  const tenant = letsSubdomains(domain) && subdomain?.split('.').pop();
+  return tenant && tenant !== 'www' ? `${tenant}.${domain}` : domain;
+}
+
+/** Whether a label, in any case or script, is a top-level domain. */
+export function isRealEnding(label: string): boolean {
+  const host = isAscii(label)
+    ? `a.${label.toLowerCase()}`
+    : WebAddress.parse(`https://a.${label}`)?.hostname;
+  return (
+    RESERVED_ENDINGS.includes(label.toLowerCase()) ||
+    (host !== undefined && parse(host, PARSED_HOST).isIcann === true)
+  );
+}

@@ -1,0 +1,19 @@
+import {formatNumber} from './numbers';
+import type {Subject} from './types';
+
+export function subjectKey({kind, value}: Subject): string {
+  return `${kind}:${value}`;
+}
+
+export function numberSubject(e164: string): Subject {
+  return {kind: 'number', value: e164};
+}
+
+export function domainSubject({domain}: {domain: string}): Subject {
+  return {kind: 'domain', value: domain};
+}
+
+/** A domain stays in punycode, so that a look-alike letter cannot pass for the real one. */
+export function formatSubject({kind, value}: Subject, region: string): string {
+  return kind === 'number' ? formatNumber(value, region) : value;
+}

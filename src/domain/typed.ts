@@ -1,0 +1,115 @@
+import {digitsOf, plainForms} from './characters';
+import {findLinks} from './findLinks';
+import {linkItem, senderItem, textItem, type Item} from './items';
+import {isEmail, parseLink, refang} from './links';
+import {dialledForm, parseNumber} from './numbers';
+import {MAX_SENDER_LENGTH, parseSender} from './senders';
+import {domainSubject} from './subjects';
+import type {Parsed, Subject} from './types';
+
+export const MAX_CHECK_LENGTH = 2000;
+const MAX_NAME_LENGTH = 40;
+
+const SHORT_CODE = /^[1-9]\d{3,5}$/;
+/** Networks allow a sender's name eleven characters. */
+const SENDER_NAME = /^(?=.*[a-z])[a-z\d][\w&-]{1,10}$/i;
+const STARTS_WITH_SCHEME =
+  /^(?:[a-z][a-z\d+.-]*:\/\/|(?:https?|mailto|javascript|data|file|intent):)/i;
+
+function numberItem(text: string, region: string): Parsed<Item> {
+  const sender = parseSender(text, [region]);
+  const number = parseNumber(text, region);
+  const isShort = SHORT_CODE.test(dialledForm(text) ?? '');
+  return 'value' in number || isShort || sender.is === 'emergency'
+    ? {value: senderItem(sender)}
+    : number;
+}
+
+/** A number with a slip in it, such as the letter O for a zero. */
+function isMistypedNumber(plain: string): boolean {
+  const letters = plain.replace(/[\d\s+().-]/g, '').length;
+  return /^[+(\d]/.test(plain) && letters <= 2 && digitsOf(plain).length > 5;
+}
+
+/** One word that is a link and nothing else, or null when it should be read as wording. */
+function loneLink(word: string): Parsed<Item> | null {
+  const link = parseLink(word);
+  const {links, mentions} = findLinks(word);
+  if ('problem' in link) {
+    const isRefused =
+      STARTS_WITH_SCHEME.test(word) &&
+      (links.length === 0 || link.problem === 'unsupportedScheme');
+    return isRefused ? link : null;
+  }
+  const found = [...links.map(domainSubject), ...mentions];
+  return found.length === 1 && found[0]?.value === link.value.domain
+    ? {value: linkItem(link.value)}
+    : null;
+}
+
+/** Works out whether Scam Check's box holds a number, a sender, a link or a message. */
+export function parseTyped(text: string, region: string): Parsed<Item> {
+  if (text.trim().length > MAX_CHECK_LENGTH) {
+    return {problem: 'tooLong'};
+  }
+  const written = refang(text).trim();
+  const plain = plainForms(written);
+  if (plain === '') {
+    return {problem: 'empty'};
+  }
+  const number = dialledForm(plain) === null ? null : numberItem(plain, region);
+  if (number && 'value' in number) {
+    return number;
+  }
+  // Dotted digits that are no phone number may be a site's address.
+  const answer = (/\s/.test(written) ? null : loneLink(written)) ?? number;
+  if (answer) {
+    return answer;
+  }
+  if (isMistypedNumber(plain)) {
+    return {problem: 'invalidNumber'};
+  }
+  const isSender =
+    SENDER_NAME.test(plain) ||
+    (plain.length <= MAX_SENDER_LENGTH && isEmail(plain));
+  return {
+    value: isSender
+      ? senderItem(parseSender(plain, [region]))
+      : textItem(text, null, [region]),
+  };
+}
+
+/** Reads the Blocklist's box: one number, site or sender. */
+export function parseBlocklistEntry(
+  text: string,
+  region: string,
+): Parsed<Subject> {
+  const typed = parseTyped(text, region);
+  if ('problem' in typed) {
+    const isNoEntry = ['empty', 'tooLong'].includes(typed.problem);
+    return isNoEntry ? {problem: 'invalidEntry'} : typed;
+  }
+  const {kind, links, numbers} = typed.value;
+  // Someone who pastes a forwarding link means the site that it leads to.
+  const link = links[links.length - 1];
+  if (kind === 'text' && links.length + numbers.length > 1) {
+    return {problem: 'invalidEntry'};
+  }
+  if (link) {
+    const isWholeSite =
+      link.tail === '/' && link.host.replace(/^www\./, '') === link.domain;
+    return link.shared && !isWholeSite
+      ? {problem: 'sharedHost'}
+      : {value: domainSubject(link)};
+  }
+  const sender = parseSender(text, [region]);
+  const subject = numbers[0] ?? sender.subject;
+  if (sender.is === 'emergency') {
+    return {problem: 'emergencyNumber'};
+  }
+  return subject &&
+    /[\p{L}\d]/u.test(subject.value) &&
+    (kind !== 'text' || subject.value.length <= MAX_NAME_LENGTH)
+    ? {value: subject}
+    : {problem: 'invalidEntry'};
+}
