@@ -1,0 +1,37 @@
+import {SCAM_FROM, SUSPICIOUS_FROM} from '@kithbell/contract/community';
+import {VERDICTS, type Verdict} from '@kithbell/contract/vocabulary';
+
+interface Judged {
+  verdict: Verdict;
+}
+
+/** A low score alone is no evidence of safety, so it gives Unknown. */
+export function verdictForScore(score: number): Verdict {
+  if (score >= SCAM_FROM) {
+    return 'scam';
+  }
+  return score >= SUSPICIOUS_FROM ? 'suspicious' : 'unknown';
+}
+
+export function warns({verdict}: Judged): boolean {
+  return verdict === 'scam' || verdict === 'suspicious';
+}
+
+/** Parts with the same verdict keep their order. */
+export function worstFirst<Part extends Judged>(
+  parts: readonly Part[],
+): Part[] {
+  return [...VERDICTS]
+    .reverse()
+    .flatMap(verdict => parts.filter(part => part.verdict === verdict));
+}
+
+/** The parts that account for a verdict: all that warn, or else all that share it. */
+export function decidingParts<Part extends Judged>(
+  verdict: Verdict,
+  parts: readonly Part[],
+): Part[] {
+  return worstFirst(parts).filter(
+    part => warns(part) || part.verdict === verdict,
+  );
+}
