@@ -1,0 +1,45 @@
+import {alertsPath, type Alert} from '@kithbell/contract/alerts';
+import {FieldPath, type Query} from 'firebase-admin/firestore';
+import {requireMember} from '../core/access';
+import type {Handler} from '../core/types';
+
+const PAGE_SIZE = 30;
+const MAX_UNREAD = 500;
+
+async function unreadIds(alerts: Query, memberId: string): Promise<string[]> {
+  const {docs} = await alerts
+    .where('state', '==', 'new')
+    .select('memberId')
+    .limit(MAX_UNREAD)
+    .get();
+  return docs
+    .filter(document => document.get('memberId') !== memberId)
+    .map(({id}) => id);
+}
+
+export const listAlerts: Handler<'listAlerts'> = async (
+  {after},
+  caller,
+  {db, now},
+) => {
+  const {familyId, memberId, mode} = await requireMember(db, caller);
+  const isChild = mode === 'kid';
+  const all = db.collection(alertsPath(familyId));
+  const visible = (isChild ? all.where('memberId', '==', memberId) : all)
+    .where('expiresAt', '>', now())
+    .orderBy('expiresAt', 'desc')
+    .orderBy(FieldPath.documentId(), 'desc');
+  const rest = after ? visible.startAfter(after.expiresAt, after.id) : visible;
+
+  const [{docs}, unread] = await Promise.all([
+    rest.limit(PAGE_SIZE + 1).get(),
+    after || isChild ? [] : unreadIds(visible, memberId),
+  ]);
+  const alerts = docs.slice(0, PAGE_SIZE).map(each => each.data() as Alert);
+  const last = docs.length > PAGE_SIZE ? alerts.at(-1) : undefined;
+  return {
+    alerts,
+    next: last ? {expiresAt: last.expiresAt, id: last.id} : null,
+    unreadIds: unread,
+  };
+};

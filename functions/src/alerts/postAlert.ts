@@ -1,0 +1,78 @@
+import {
+  ALERT_LIFETIME,
+  REPEAT_WINDOW,
+  type Alert,
+} from '@kithbell/contract/alerts';
+import {Refusal} from '@kithbell/contract/errors';
+import {familyPaths, type Family, type Member} from '@kithbell/contract/family';
+import {readDocument, requireMember} from '../core/access';
+import type {Handler} from '../core/types';
+import {requireCurrentKey} from '../keys';
+import {alertPath, createAlert, updateAlert} from './alertDocument';
+
+/** Keeps an alert small. The next repeat starts another. */
+const MAX_COUNT = 200;
+
+export const postAlert: Handler<'postAlert'> = async (
+  {id, kind, channel, verdict, details, ageMs, repeatOf},
+  caller,
+  context,
+) => {
+  const {db} = context;
+  const {familyId, memberId, device} = await requireMember(db, caller);
+  const createdAt = context.now() - Math.min(ageMs, ALERT_LIFETIME);
+
+  const takesRepeat = (alert: Alert): boolean =>
+    alert.deviceId === device.id &&
+    alert.kind === kind &&
+    alert.state === 'new' &&
+    alert.count < MAX_COUNT &&
+    createdAt - alert.createdAt < REPEAT_WINDOW;
+
+  return db.runTransaction(async transaction => {
+    const readAlert = (alertId: string): Promise<Alert | undefined> =>
+      readDocument<Alert>(db, alertPath(familyId, alertId), transaction);
+    const [posted, earlier, family, memberDocuments] = await Promise.all([
+      readAlert(id),
+      repeatOf === null ? undefined : readAlert(repeatOf),
+      readDocument<Family>(db, familyPaths.family(familyId), transaction),
+      transaction.get(db.collection(familyPaths.members(familyId))),
+    ]);
+    const members = memberDocuments.docs.map(each => each.data() as Member);
+    if (!family || !members.some(member => member.id === memberId)) {
+      throw new Refusal('notMember');
+    }
+
+    const holder = earlier?.repeatIds.includes(id) ? earlier : posted;
+    if (holder && holder.deviceId !== device.id) {
+      throw new Refusal('notAllowed');
+    }
+    if (holder) {
+      return holder;
+    }
+    if (earlier && takesRepeat(earlier)) {
+      return updateAlert(transaction, context, earlier, {
+        count: earlier.count + 1,
+        repeatIds: [...earlier.repeatIds, id],
+      });
+    }
+    if (details) {
+      await requireCurrentKey(db, familyId, details.keyVersion, transaction);
+    }
+    return createAlert(
+      transaction,
+      context,
+      {family, members},
+      {
+        id,
+        memberId,
+        deviceId: device.id,
+        kind,
+        channel,
+        verdict,
+        createdAt,
+        ...details,
+      },
+    );
+  });
+};
