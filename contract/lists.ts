@@ -1,5 +1,5 @@
 import type {RefusalCode} from './errors';
-import type {Membership} from './family';
+import type {Member} from './family';
 
 export const LIST_NAMES = ['blocked', 'safe', 'trusted', 'ownNumber'] as const;
 
@@ -78,11 +78,11 @@ export interface ListOutcome {
   refused: Record<string, RefusalCode>;
 }
 
-export type ListEditor = Omit<Membership, 'familyId'>;
+export type ListEditor = Pick<Member, 'id' | 'role' | 'mode'>;
 
 /** Why this member may not change that list, or null when they may. */
 export function editRefusal(
-  {memberId, role, mode}: ListEditor,
+  {id: memberId, role, mode}: ListEditor,
   {list, owner}: ListAddress,
 ): RefusalCode | null {
   if (list !== 'ownNumber' && mode === 'kid') {

@@ -1,3 +1,7 @@
-export const listHandlers = {};
+import {changeLists} from './changeLists';
+import {getListChanges} from './getListChanges';
+import {resealLists} from './resealLists';
+
+export const listHandlers = {changeLists, getListChanges, resealLists};
 
 export const listJobs = {};

@@ -1,8 +1,9 @@
+import type {ListName} from '@kithbell/contract/lists';
 import type {Instant, Mode} from '@kithbell/contract/vocabulary';
 import type {ListStanding, Subject} from '../../domain/types';
 import type {Service, Watched} from '../core/types';
 
-export type ListName = 'blocked' | 'safe' | 'trusted' | 'ownNumber';
+export type {ListName};
 
 /** A member's id, or `family` for everyone. */
 export type ListOwner = string;
@@ -24,7 +25,7 @@ export interface ListEntry {
 }
 
 export interface ListsState {
-  /** Every entry that this member may see, unsent ones included. */
+  /** Every entry that this member may see, unsent ones included: one for each list, owner and subject, in no order. */
   entries: readonly ListEntry[];
   /** The family's changes that this phone has taken in. */
   appliedRevision: number;
@@ -32,13 +33,14 @@ export interface ListsState {
   activeMode: Mode;
 }
 
-/** Changes apply on this phone at once and reach the others through an outbox. */
+/** Changes apply on this phone at once, and reach the others when it is online and linked. */
 export interface Lists extends Service {
   state: Watched<ListsState>;
   /** In constant time, for this member. */
   standing(subject: Subject): ListStanding;
-  /** `owner` defaults to this member. Blocking clears a safe mark, and the reverse. */
+  /** `owner` defaults to this member. Blocking clears their safe mark. */
   block(subject: Subject, owner?: ListOwner): Promise<void>;
+  /** Clears this member's own block, but not the family's or one made for them. */
   markSafe(subject: Subject): Promise<void>;
   /** When online, resolves once the server has it, so that Kid mode can be set next. */
   trust(memberId: string, e164: string, label: string): Promise<void>;

@@ -1,0 +1,70 @@
+import type {ListDocument} from '@kithbell/contract/lists';
+import {shallow} from 'zustand/vanilla/shallow';
+import type {Needs} from '../Services';
+import type {Replica} from './replica';
+import {openEntry} from './sealedEntry';
+import {appliesTo} from './standing';
+import type {ListEntry} from './types';
+
+/**
+ * Takes in the family's changes since the last that this phone applied. It
+ * stops at an entry whose key has yet to arrive, and passes over one that it
+ * cannot open, which comes round again when it is resealed.
+ */
+export async function pullChanges(
+  {core, family, keys}: Needs<'family' | 'keys'>,
+  replica: Replica,
+): Promise<void> {
+  const {progress} = replica;
+  const me = family.state.getState().household?.me;
+
+  async function read(change: ListDocument): Promise<ListEntry | undefined> {
+    return change.removed
+      ? undefined
+      : (replica.find(change.id) ?? openEntry(keys, change));
+  }
+
+  function apply(change: ListDocument, entry: ListEntry | undefined): void {
+    if (change.removed) {
+      replica.forget(change.id);
+      return;
+    }
+    // As an unsent entry, a stranded one goes back up under the new key.
+    const revision = change.stranded ? null : change.addedRevision;
+    if (!entry || replica.find(entry.id)?.revision === revision) {
+      return;
+    }
+    replica.put({...entry, revision});
+    if (appliesTo(entry, me?.id)) {
+      replica
+        .about(entry.subject)
+        .filter(({source}) => source === 'auto')
+        .forEach(replica.withdraw);
+    }
+  }
+
+  for (let more = true; more;) {
+    const {changes, through, hasMore} = await core.server.call(
+      'getListChanges',
+      {since: progress.appliedRevision},
+    );
+    const {linked, keyVersion} = keys.state.getState();
+    const tooNew = changes.find(
+      change => !change.removed && (!linked || change.keyVersion > keyVersion),
+    );
+    const reached = tooNew ? tooNew.revision - 1 : through;
+    const usable = changes.filter(({revision}) => revision <= reached);
+    const entries = await Promise.all(usable.map(read));
+    usable.forEach((change, index) => apply(change, entries[index]));
+
+    const before = {...progress};
+    progress.appliedRevision = reached;
+    if (!tooNew && !hasMore) {
+      progress.holdsKidList = me?.mode === 'kid';
+    }
+    if (!shallow(before, progress)) {
+      core.lifetime.run(replica.save);
+    }
+    more = hasMore && !tooNew;
+  }
+}
