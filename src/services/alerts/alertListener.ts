@@ -1,0 +1,80 @@
+import {alertsPath, type Alert} from '@kithbell/contract/alerts';
+import {MINUTE} from '@kithbell/contract/time';
+import type {Instant} from '@kithbell/contract/vocabulary';
+import {
+  collection,
+  onSnapshot,
+  query,
+  where,
+  type QuerySnapshot,
+} from 'firebase/firestore';
+import {isNumber} from '../core/guards';
+import {keepListening} from '../core/listen';
+import type {Core} from '../core/types';
+
+const HEARD_THROUGH = 'alerts/heardThrough';
+/** A change is dated before it commits, so a slow one can land behind a later one. */
+const OVERLAP = 5 * MINUTE;
+
+export interface AlertScope {
+  familyId: string;
+  /** Set for a child, who may read only their own alerts. */
+  onlyMemberId: string | null;
+  phoneAddedAt: Instant;
+}
+
+export interface AlertListener {
+  load(): Promise<void>;
+  /** Returns a function that stops it. */
+  listen(scope: AlertScope): () => void;
+}
+
+/** Hears of every alert made or changed since this phone last listened, whatever page it is on. */
+export function createAlertListener(
+  {data, lifetime, ports}: Core,
+  onChanges: (changed: Alert[], goneIds: string[]) => Promise<void>,
+): AlertListener {
+  let heardThrough = 0;
+
+  async function take(snapshot: QuerySnapshot): Promise<void> {
+    const changes = snapshot.docChanges();
+    const changed = changes
+      .filter(({type}) => type !== 'removed')
+      .map(change => change.doc.data() as Alert);
+    const goneIds = changes
+      .filter(({type}) => type === 'removed')
+      .map(change => change.doc.id);
+    await onChanges(changed, goneIds);
+
+    const latest = changed.reduce(
+      (at, each) => Math.max(at, each.updatedAt),
+      0,
+    );
+    if (latest > heardThrough && !snapshot.metadata.fromCache) {
+      heardThrough = latest;
+      await data.write({[HEARD_THROUGH]: latest});
+    }
+  }
+
+  return {
+    async load() {
+      heardThrough = (await data.read(HEARD_THROUGH, isNumber)) ?? 0;
+    },
+    listen: ({familyId, onlyMemberId, phoneAddedAt}) =>
+      keepListening(lifetime, onError =>
+        onSnapshot(
+          query(
+            collection(ports.backend.firestore(), alertsPath(familyId)),
+            ...(onlyMemberId ? [where('memberId', '==', onlyMemberId)] : []),
+            where(
+              'updatedAt',
+              '>',
+              Math.max(heardThrough, phoneAddedAt) - OVERLAP,
+            ),
+          ),
+          snapshot => lifetime.run(() => take(snapshot)),
+          onError,
+        ),
+      ),
+  };
+}
