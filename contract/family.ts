@@ -1,3 +1,4 @@
+import {HOUR} from './time';
 import type {
   Instant,
   Mode,
@@ -7,6 +8,8 @@ import type {
   Role,
   Subscription,
 } from './vocabulary';
+
+export const SILENT_AFTER = 48 * HOUR;
 
 export const familyPaths = {
   user: (userId: string): string => `users/${userId}`,
@@ -41,6 +44,8 @@ export interface Family {
   deviceLimit: number;
   /** Counts the phones that have gone. A family key made at a lower count is due for replacement. */
   departures: number;
+  /** Rises with each change of members, phones or plan, so that a phone can tell the newer of two copies. */
+  revision: number;
   createdAt: Instant;
 }
 
@@ -56,19 +61,30 @@ export interface Member {
   trustedRecipientIds: string[];
   trustedNumberCount: number;
   joinedAt: Instant;
+  /** When they last signed out of a phone. */
+  signedOutAt: Instant | null;
 }
 
-export type ChannelStatus =
-  | 'on'
-  | 'needsPermission'
-  | 'needsPremium'
-  | 'notInMode'
-  /** Switched on, but something else on the phone gets round it or stopped it. */
-  | 'interrupted'
-  /** The platform gives no way to tell. */
-  | 'unconfirmed';
+export const CHANNEL_STATUSES = [
+  'on',
+  'needsPermission',
+  'needsPremium',
+  'notInMode',
+  // Switched on, but something else on the phone gets round it or stopped it.
+  'interrupted',
+  // The platform gives no way to tell.
+  'unconfirmed',
+] as const;
 
-/** The fields of a device that its own phone writes. */
+export type ChannelStatus = (typeof CHANNEL_STATUSES)[number];
+
+/** Off because of something on the phone, rather than by the mode or the plan. */
+export const isFaulty = (
+  status: ChannelStatus,
+): status is 'needsPermission' | 'interrupted' =>
+  status === 'needsPermission' || status === 'interrupted';
+
+/** The fields of a device that its own phone reports. */
 export interface DeviceHealth {
   pushToken: string;
   lastSeenAt: Instant;
@@ -82,15 +98,18 @@ export interface DeviceHealth {
   appliedListRevision: number;
 }
 
+/** The server dates a report, since a phone's clock may be wrong. */
+export type HealthReport = Omit<DeviceHealth, 'lastSeenAt'>;
+
 export interface Device extends DeviceHealth {
   id: string;
   memberId: string;
   userId: string;
   platform: Platform;
   model: string;
-  /** The phone's claim, relayed by the server. Only linking makes it trusted. */
-  publicKey: string;
   addedAt: Instant;
+  /** When its silence is due to be announced; null once it has been. */
+  silenceDueAt: Instant | null;
 }
 
 export interface FamilySubscription extends Subscription {

@@ -1,0 +1,72 @@
+import type {CallInput} from '@kithbell/contract/calls';
+import {
+  SILENT_AFTER,
+  type Device,
+  type Member,
+} from '@kithbell/contract/family';
+import type {Roster} from '@kithbell/contract/roster';
+import type {Instant} from '@kithbell/contract/vocabulary';
+import {randomUUID} from 'node:crypto';
+import type {Caller} from '../core/types';
+import {withPhone} from './rosterRules';
+
+export type Newcomer = Omit<CallInput<'joinFamily'>, 'code'>;
+
+export function hasPhone({devices}: Roster, caller: Caller): boolean {
+  return devices.some(
+    ({id, userId}) => id === caller.deviceId && userId === caller.userId,
+  );
+}
+
+/** Nothing counts as on until the phone itself says so. */
+export function newPhone(
+  phone: Newcomer['phone'],
+  memberId: string,
+  {userId, deviceId}: Caller,
+  now: Instant,
+): Device {
+  return {
+    ...phone,
+    id: deviceId,
+    memberId,
+    userId,
+    addedAt: now,
+    lastSeenAt: now,
+    silenceDueAt: now + SILENT_AFTER,
+    pushToken: '',
+    permissions: {call: false, sms: false, web: false, notify: false},
+    channels: {
+      call: 'needsPermission',
+      sms: 'needsPermission',
+      web: 'needsPermission',
+    },
+    alertsWhileClosed: false,
+    appliedMode: null,
+    appliedListRevision: 0,
+  };
+}
+
+export function withNewcomer(
+  roster: Roster,
+  {displayName, phone}: Newcomer,
+  caller: Caller,
+  now: Instant,
+): Roster {
+  const member: Member = {
+    id: randomUUID(),
+    familyId: roster.family.id,
+    userId: caller.userId,
+    displayName,
+    role: roster.family.adminUserId === caller.userId ? 'admin' : 'member',
+    mode: 'full',
+    modeSetBy: null,
+    trustedRecipientIds: [],
+    trustedNumberCount: 0,
+    joinedAt: now,
+    signedOutAt: null,
+  };
+  return withPhone(
+    {...roster, members: [...roster.members, member]},
+    newPhone(phone, member.id, caller, now),
+  );
+}

@@ -1,0 +1,145 @@
+import {Refusal} from '@kithbell/contract/errors';
+import {
+  familyPaths,
+  type Device,
+  type Family,
+  type Member,
+  type Membership,
+} from '@kithbell/contract/family';
+import {inOrder, type Roster} from '@kithbell/contract/roster';
+import type {Firestore, Transaction} from 'firebase-admin/firestore';
+import {isDeepStrictEqual} from 'node:util';
+import {readDocument, requireMember} from '../core/access';
+import type {Caller, Handler, ServerContext} from '../core/types';
+import {
+  commitAndErase,
+  oweErasure,
+  remainsOf,
+  type Erasure,
+} from './deletion/erasures';
+import {memberOf, settle} from './rosterRules';
+
+export async function readRoster(
+  db: Firestore,
+  familyId: string,
+  transaction: Transaction,
+): Promise<Roster> {
+  const [family, members, devices] = await Promise.all([
+    readDocument<Family>(db, familyPaths.family(familyId), transaction),
+    transaction.get(db.collection(familyPaths.members(familyId))),
+    transaction.get(db.collection(familyPaths.devices(familyId))),
+  ]);
+  if (!family) {
+    throw new Refusal('notFound');
+  }
+  return inOrder({
+    family,
+    members: members.docs.map(stored => stored.data() as Member),
+    devices: devices.docs.map(stored => stored.data() as Device),
+  });
+}
+
+export interface Place {
+  roster: Roster;
+  me: Member;
+}
+
+/** An account's place in a family, whichever phone it calls from. */
+export async function readPlace(
+  db: Firestore,
+  userId: string,
+  transaction: Transaction,
+): Promise<Place | null> {
+  const membership = await readDocument<Membership>(
+    db,
+    familyPaths.membership(userId),
+    transaction,
+  );
+  if (!membership) {
+    return null;
+  }
+  const roster = await readRoster(db, membership.familyId, transaction);
+  return {roster, me: memberOf(roster, membership.memberId)};
+}
+
+function documentsOf({family, members, devices}: Roster): Map<string, object> {
+  const familyId = family.id;
+  const documents = new Map<string, object>();
+  if (members.length > 0) {
+    documents.set(familyPaths.family(familyId), family);
+  }
+  for (const member of members) {
+    const {id: memberId, role, mode} = member;
+    const mirror: Membership = {familyId, memberId, role, mode};
+    documents.set(`${familyPaths.members(familyId)}/${memberId}`, member);
+    documents.set(familyPaths.membership(member.userId), mirror);
+  }
+  for (const device of devices) {
+    documents.set(`${familyPaths.devices(familyId)}/${device.id}`, device);
+  }
+  return documents;
+}
+
+export interface SavedRoster {
+  roster: Roster;
+  erasure: Erasure | null;
+}
+
+/** The one way that a roster is written, so that no change can skip its rules, its mirrors or its clean-up. */
+export function saveRoster(
+  context: ServerContext,
+  transaction: Transaction,
+  before: Roster,
+  proposed: Roster,
+  {deleteSignIn} = {deleteSignIn: false},
+): SavedRoster {
+  const {db} = context;
+  const roster = settle(before, proposed);
+  const stored = documentsOf(before);
+  for (const [path, document] of documentsOf(roster)) {
+    if (!isDeepStrictEqual(stored.get(path), document)) {
+      transaction.set(db.doc(path), document);
+    }
+    stored.delete(path);
+  }
+  stored.forEach((_document, path) => transaction.delete(db.doc(path)));
+  const remains = remainsOf(before, roster);
+  return {
+    roster,
+    erasure: remains && oweErasure(context, transaction, remains, deleteSignIn),
+  };
+}
+
+/** Applies a member's change to their family, all or nothing. */
+export async function changeRoster(
+  context: ServerContext,
+  caller: Caller,
+  change: (roster: Roster, me: Member, transaction: Transaction) => Roster,
+): Promise<Roster> {
+  const {db} = context;
+  const {roster} = await commitAndErase(context, async transaction => {
+    const actor = await requireMember(db, caller, transaction);
+    const before = await readRoster(db, actor.familyId, transaction);
+    const me = memberOf(before, actor.memberId);
+    return saveRoster(
+      context,
+      transaction,
+      before,
+      change(before, me, transaction),
+    );
+  });
+  return roster;
+}
+
+/** Also answers a phone that is not registered yet, which must choose the phone to replace. */
+export const getRoster: Handler<'getRoster'> = async (
+  _input,
+  {userId},
+  {db},
+) => {
+  const place = await db.runTransaction(
+    transaction => readPlace(db, userId, transaction),
+    {readOnly: true},
+  );
+  return place?.roster ?? null;
+};
