@@ -1,11 +1,12 @@
-import type {Device, Family, Member} from '@kithbell/contract/family';
-import type {Instant, Mode} from '@kithbell/contract/vocabulary';
+import type {Member} from '@kithbell/contract/family';
+import type {OpenInvite} from '@kithbell/contract/invites';
+import type {Roster} from '@kithbell/contract/roster';
+import type {Mode} from '@kithbell/contract/vocabulary';
 import type {Service, Watched} from '../core/types';
 
-export interface Household {
-  family: Family;
-  members: Member[];
-  devices: Device[];
+export type {OpenInvite};
+
+export interface Household extends Roster {
   me: Member;
 }
 
@@ -24,13 +25,6 @@ export interface Person {
   ownNumber: string | null;
 }
 
-export interface OpenInvite {
-  code: string;
-  expiresAt: Instant;
-  /** Set when the code moves an existing member to a new phone. */
-  replaceMemberId: string | null;
-}
-
 export interface FamilyService extends Service {
   state: Watched<FamilyState>;
   /** The number typed on Create or Join, kept until the lists have taken it. */
@@ -38,6 +32,8 @@ export interface FamilyService extends Service {
   clearUnsharedNumber(): Promise<void>;
   /** Tries again after `unreachable`. */
   retry(): void;
+  /** Asks the server now, without waiting for the listeners. */
+  refresh(): Promise<void>;
   /** These three resolve once the phase is `active`. The last two can reject with `deviceLimit`. */
   create(familyName: string, person: Person): Promise<void>;
   join(code: string, person: Person): Promise<void>;

@@ -6,9 +6,18 @@ export interface Account {
   email: string | null;
 }
 
+export interface SessionState {
+  account: Account | null;
+  /**
+   * Firebase ended the sign-in, as it does after a password reset. The phone
+   * still protects, and reaches the family again after `signInWithEmail`.
+   */
+  signInLost: boolean;
+}
+
 export interface Session extends Service {
   /** Read from storage first, so a phone that starts offline is still signed in. */
-  state: Watched<{account: Account | null}>;
+  state: Watched<SessionState>;
   signIn(): Promise<void>;
   signInWithEmail(email: string, password: string): Promise<void>;
   addEmail(email: string, password: string): Promise<void>;

@@ -1,0 +1,143 @@
+import type {HealthReport} from '@kithbell/contract/family';
+import {MINUTE} from '@kithbell/contract/time';
+import {createStore} from 'zustand/vanilla';
+import type {PermissionKind} from '../../ports/Permissions';
+import {arrayOf, isString} from '../core/guards';
+import {oneAtATime} from '../core/oneAtATime';
+import type {Needs} from '../Services';
+import {createBackgroundWorker} from './backgroundWork';
+import {coverageOf, type Duty} from './channels';
+import {createHealthReporter, thisDevice} from './healthReporter';
+import type {Coverage, CoverageState} from './types';
+
+const SKIPPED = 'skippedPermissions';
+/** The system does not announce every permission that it takes away. */
+const CHECK_EVERY = 15 * MINUTE;
+
+const UNKNOWN: CoverageState = {
+  steps: [],
+  channels: {call: 'unconfirmed', sms: 'unconfirmed', web: 'unconfirmed'},
+  webFilter: 'stopped',
+  alertsWhileClosed: false,
+};
+
+export function createCoverage(
+  needs: Needs<'settings' | 'family' | 'lists'>,
+): Coverage {
+  const {core, settings, family, lists} = needs;
+  const {data, lifetime} = core;
+  const {permissions, phone, push} = core.ports;
+  const state = createStore(() => UNKNOWN);
+  const report = createHealthReporter(needs, () => health);
+  const background = createBackgroundWorker(needs, () => inspect());
+  let health: HealthReport | null = null;
+  let skipped: string[] = [];
+  let pushToken = '';
+
+  function duty(): Duty {
+    return {
+      platform: phone.platform,
+      mode: lists.state.getState().activeMode,
+      planId: family.state.getState().household?.family.planId ?? 'free',
+    };
+  }
+
+  function publish(coverage: CoverageState, {mode}: Duty): void {
+    const granted = (wanted: PermissionKind): boolean =>
+      coverage.steps.some(
+        ({kind, status}) => kind === wanted && status === 'granted',
+      );
+    const tooSoonToSay =
+      coverage.channels.web === 'interrupted' &&
+      coverage.webFilter === 'stopped' &&
+      background.isFilterStarting();
+    health = tooSoonToSay
+      ? null
+      : {
+          pushToken,
+          permissions: {
+            call: granted('call'),
+            sms: granted('sms'),
+            web: granted('web'),
+            notify: granted('notify'),
+          },
+          channels: coverage.channels,
+          alertsWhileClosed: coverage.alertsWhileClosed,
+          appliedMode: mode,
+          appliedListRevision: lists.state.getState().appliedRevision,
+        };
+    if (JSON.stringify(coverage) !== JSON.stringify(state.getState())) {
+      state.setState(coverage, true);
+    }
+    lifetime.run(report);
+  }
+
+  const inspect = oneAtATime(async () => {
+    const current = duty();
+    let coverage = UNKNOWN;
+    try {
+      const applying = background.apply(current, await permissions.status());
+      // Work that would not start is logged, and shows in the status below.
+      await applying.catch(() => lifetime.run(() => applying));
+      const status = await permissions.status();
+      coverage = coverageOf(current, status, skipped, pushToken !== '');
+    } finally {
+      publish(coverage, current);
+    }
+  });
+
+  function restartAndInspect(): Promise<void> {
+    background.askAgain();
+    return inspect();
+  }
+
+  async function registerForPush(): Promise<void> {
+    if (push && family.state.getState().phase === 'active') {
+      pushToken = await push.register();
+      await inspect();
+    }
+  }
+
+  async function setSkipped(kinds: string[]): Promise<void> {
+    skipped = kinds;
+    await Promise.all([inspect(), data.write({[SKIPPED]: kinds})]);
+  }
+
+  return {
+    state,
+    async load() {
+      skipped = (await data.read(SKIPPED, arrayOf(isString))) ?? [];
+      // Until the gateway answers, the token that the family has is the best there is.
+      pushToken = (push && thisDevice(needs)?.pushToken) ?? '';
+    },
+    start() {
+      const inspectSoon = (): void => lifetime.run(inspect);
+      lifetime.onEnd(permissions.onChange(inspectSoon));
+      lifetime.onEnd(family.state.subscribe(inspectSoon));
+      lifetime.follow(settings.state, ({language}) => language, inspectSoon);
+      lifetime.follow(
+        lists.state,
+        ({activeMode, appliedRevision}) => [activeMode, appliedRevision],
+        inspectSoon,
+      );
+      lifetime.follow(
+        family.state,
+        ({phase}) => phase,
+        () => lifetime.run(registerForPush),
+      );
+      lifetime.onWake(registerForPush);
+      lifetime.onWake(restartAndInspect);
+      lifetime.every(CHECK_EVERY, restartAndInspect);
+    },
+    async request(kind) {
+      await permissions.request(kind);
+      background.askAgain();
+      await setSkipped(skipped.filter(other => other !== kind));
+    },
+    skip: kind => setSkipped([...new Set([...skipped, kind])]),
+    async openSettings(kind) {
+      await permissions.openSettings(kind);
+      await restartAndInspect();
+    },
+  };
+}

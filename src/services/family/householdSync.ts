@@ -1,0 +1,135 @@
+import type {Roster} from '@kithbell/contract/roster';
+import {disableNetwork, enableNetwork} from 'firebase/firestore';
+import {keepListening} from '../core/listen';
+import {oneAtATime} from '../core/oneAtATime';
+import type {Needs} from '../Services';
+import {forgetDeparture, unansweredDeparture} from '../session/departure';
+import {nextTick} from '../session/nextTick';
+import type {HouseholdStore} from './householdStore';
+import {listenToRoster} from './listenToRoster';
+
+export interface HouseholdSync {
+  start(): void;
+  refresh(): Promise<void>;
+  /** Sends a request, and takes in the roster that it answers with. */
+  apply(request: () => Promise<Roster | null>): Promise<void>;
+}
+
+export function createHouseholdSync(
+  {core, session}: Needs<'session'>,
+  store: HouseholdStore,
+): HouseholdSync {
+  const {lifetime, server} = core;
+  const {backend, network} = core.ports;
+  let lastRequest: Promise<unknown> = Promise.resolve();
+  let snapshots = 0;
+
+  function revisionsAhead({family}: Roster): number {
+    return (
+      family.revision - (store.state.getState().household?.family.revision ?? 0)
+    );
+  }
+
+  async function send(request: () => Promise<Roster | null>): Promise<void> {
+    const snapshotsBefore = snapshots;
+    const roster = await request();
+    // A snapshot that came meanwhile may be the newer, and then none would follow to put this right.
+    if (
+      !roster ||
+      snapshots === snapshotsBefore ||
+      revisionsAhead(roster) > 0
+    ) {
+      await store.accept(roster);
+    }
+  }
+
+  /** In turn, so that a slow "no family" cannot arrive after a join and read as a removal. */
+  function apply(request: () => Promise<Roster | null>): Promise<void> {
+    const sending = lastRequest.then(() => send(request));
+    lastRequest = sending.catch(() => undefined);
+    return sending;
+  }
+
+  const refresh = oneAtATime(async () => {
+    if (!session.state.getState().account) {
+      return;
+    }
+    store.showWaiting('loading');
+    await nextTick(core);
+    try {
+      const departure = await unansweredDeparture(core);
+      await apply(() => server.call('getRoster', {}));
+      if (departure && store.state.getState().phase === 'active') {
+        await forgetDeparture(core);
+      }
+    } finally {
+      store.showWaiting('unreachable');
+    }
+  });
+
+  function listen(familyId: string, userId: string): () => void {
+    return keepListening(lifetime, reopen =>
+      listenToRoster(
+        backend.firestore(),
+        {familyId, userId},
+        {
+          onRoster(roster) {
+            if (!roster || revisionsAhead(roster) >= 0) {
+              snapshots += 1;
+              lifetime.run(() => store.accept(roster));
+            }
+          },
+          // A removal and an expired token look alike from here, so ask which it is.
+          onError() {
+            reopen();
+            lifetime.run(refresh);
+          },
+        },
+      ),
+    );
+  }
+
+  /** Firestore cannot see a phone's connectivity, and would wait up to a minute before trying again. */
+  async function reconnect(): Promise<void> {
+    if (network.isOnline() && store.state.getState().phase === 'active') {
+      await disableNetwork(backend.firestore());
+      if (network.isOnline()) {
+        await enableNetwork(backend.firestore());
+      }
+    }
+  }
+
+  function followHousehold(): void {
+    lifetime.follow(
+      store.state,
+      ({phase, household}) =>
+        phase === 'active' && {
+          familyId: household.family.id,
+          userId: household.me.userId,
+        },
+      place => (place ? listen(place.familyId, place.userId) : undefined),
+    );
+  }
+
+  return {
+    apply,
+    refresh,
+    start() {
+      lifetime.onWake(refresh);
+      lifetime.onEnd(
+        session.state.subscribe(({account, signInLost}, before) => {
+          if (
+            account &&
+            !signInLost &&
+            (!before.account || before.signInLost)
+          ) {
+            store.showWaiting('loading');
+            lifetime.run(refresh);
+          }
+        }),
+      );
+      lifetime.onEnd(network.onChange(() => lifetime.run(reconnect)));
+      lifetime.after(0, followHousehold);
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import {familyPaths} from '@kithbell/contract/family';
+import type {Subscription} from '@kithbell/contract/vocabulary';
+import {doc, onSnapshot} from 'firebase/firestore';
+import {createStore} from 'zustand/vanilla';
+import {isNumber, nullOr, oneOf, shapeOf} from '../core/guards';
+import {keepListening} from '../core/listen';
+import type {Needs} from '../Services';
+import {createCheckout} from './checkout';
+import {createReceipts} from './receipts';
+import type {Plan} from './types';
+
+const KEY = 'subscription';
+const NEVER_SUBSCRIBED: Subscription = {status: 'none', renewsAt: null};
+
+const isSubscription = shapeOf<Subscription>({
+  status: oneOf(['active', 'past_due', 'canceled', 'none']),
+  renewsAt: nullOr(isNumber),
+});
+
+export function createPlan(needs: Needs<'family'>): Plan {
+  const {core, family} = needs;
+  const {data, lifetime, ports} = core;
+  const receipts = createReceipts(core);
+  const state = createStore(() => ({
+    subscription: NEVER_SUBSCRIBED,
+    lapsed: false,
+  }));
+
+  function show({status, renewsAt}: Subscription = NEVER_SUBSCRIBED): void {
+    state.setState({
+      subscription: {status, renewsAt},
+      lapsed: status === 'past_due' || status === 'canceled',
+    });
+  }
+
+  function listen(familyId: string): () => void {
+    return keepListening(lifetime, onError =>
+      onSnapshot(
+        doc(ports.backend.firestore(), familyPaths.subscription(familyId)),
+        {includeMetadataChanges: true},
+        stored => {
+          if (!stored.metadata.fromCache) {
+            show(stored.data() as Subscription | undefined);
+            lifetime.run(() =>
+              data.write({[KEY]: state.getState().subscription}),
+            );
+          }
+        },
+        onError,
+      ),
+    );
+  }
+
+  return {
+    ...createCheckout(needs, receipts),
+    onSale: Boolean(ports.billing),
+    state,
+    async load() {
+      show(await data.read(KEY, isSubscription));
+      await receipts.load();
+    },
+    start() {
+      receipts.start();
+      lifetime.after(0, () =>
+        lifetime.follow(
+          family.state,
+          ({phase, household}) => phase === 'active' && household.family.id,
+          familyId => (familyId ? listen(familyId) : undefined),
+        ),
+      );
+    },
+  };
+}
