@@ -8,6 +8,7 @@ import {reputationOf} from '../../domain/reputation';
 import type {Reputation} from '../../domain/types';
 import {oneAtATime} from '../core/oneAtATime';
 import type {Needs} from '../Services';
+import {nextTick} from '../session/nextTick';
 import {areEntries, createAnswerCache} from './answerCache';
 import type {ReputationService, ReputationState} from './types';
 import {createWatchListDownload} from './watchListDownload';
@@ -132,7 +133,7 @@ export function createReputation({
       publish();
     },
     start() {
-      lifetime.onWake(sync);
+      lifetime.onWake(() => nextTick(core).then(sync));
       lifetime.every(SYNC_EVERY, sync);
       lifetime.onEnd(
         session.state.subscribe(({account}, before) => {
