@@ -23,6 +23,8 @@ export interface IncomingText extends FromNetwork {
   parts: string[];
   /** One message can arrive both ways. From a notification, `from` may be a contact's name. */
   via: 'sms' | 'notification';
+  /** When `from` is a name: every number on that contact's card. */
+  contactNumbers?: string[];
 }
 
 export interface ScreeningHandlers {

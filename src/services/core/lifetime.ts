@@ -97,7 +97,11 @@ export function createLifetime(clock: Clock): LifetimeControls {
     follow,
     onWake: work => wakeWork.push(work),
     wake() {
-      wakeWork.forEach(run);
+      run(async () => {
+        // Services start Firebase a tick late, so that a ringing call is answered first.
+        await new Promise<void>(resolve => clock.after(0, resolve));
+        wakeWork.forEach(run);
+      });
       return settled();
     },
     end() {

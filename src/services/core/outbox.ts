@@ -1,11 +1,8 @@
 import {isRefusal, type RefusalCode} from '@kithbell/contract/errors';
-import {MINUTE, SECOND} from '@kithbell/contract/time';
 import {createStore} from 'zustand/vanilla';
-import {oneAtATime} from './oneAtATime';
+import {keepTrying} from './keepTrying';
 import type {Core, Outbox, OutboxOptions} from './types';
 
-const FIRST_RETRY = SECOND;
-const LONGEST_RETRY = MINUTE;
 const WORTH_WAITING_OUT: RefusalCode[] = [
   'unavailable',
   'rateLimited',
@@ -23,8 +20,6 @@ export function createOutbox<Item>(
   const state = createStore<{items: readonly Item[]}>(() => ({items: []}));
   const queue = new Map<number, Item>();
   let lastPlace = 0;
-  let retryDelay = FIRST_RETRY;
-  let cancelRetry: (() => void) | undefined;
 
   const publish = (): void => state.setState({items: [...queue.values()]});
 
@@ -39,21 +34,14 @@ export function createOutbox<Item>(
     }
   }
 
-  const flush = oneAtATime(async () => {
-    cancelRetry?.();
-    try {
-      for (const [place, item] of queue) {
-        await deliver(item);
-        queue.delete(place);
-        retryDelay = FIRST_RETRY;
-        publish();
-        // Awaited, so that a restart can repeat only the last item sent.
-        await data.write({[prefix + place]: undefined});
-      }
-    } catch (error) {
-      cancelRetry = lifetime.after(retryDelay, flush);
-      retryDelay = Math.min(retryDelay * 2, LONGEST_RETRY);
-      lifetime.run(() => Promise.reject(error));
+  const flush = keepTrying(lifetime, async madeProgress => {
+    for (const [place, item] of queue) {
+      await deliver(item);
+      madeProgress();
+      queue.delete(place);
+      publish();
+      // Awaited, so that a restart can repeat only the last item sent.
+      await data.write({[prefix + place]: undefined});
     }
   });
 
