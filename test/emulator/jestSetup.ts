@@ -1,17 +1,10 @@
-import {startEmulators, type Emulators} from './emulators';
-import {chosenPorts} from './ports';
-import {isPortFree} from './prerequisites';
+import type {Emulators} from './emulators';
+import {startOrReuseEmulators} from './startOrReuse';
 
 declare global {
   var emulatorsForJest: Emulators | undefined;
 }
 
-/** With KITHBELL_PORT pointing at running emulators, the tests use those. */
 export default async function setUp(): Promise<void> {
-  const ports = chosenPorts();
-  if (!process.env.KITHBELL_PORT || (await isPortFree(ports.firestore))) {
-    globalThis.emulatorsForJest = await startEmulators(ports, {
-      withFunctions: false,
-    });
-  }
+  globalThis.emulatorsForJest = await startOrReuseEmulators();
 }

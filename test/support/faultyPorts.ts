@@ -26,7 +26,7 @@ export function faultyStorage(
   };
 }
 
-function expired(authorization: string) {
+export function expired(authorization: string) {
   const [header, claims = ''] = authorization.split('.');
   const old = {
     ...JSON.parse(Buffer.from(claims, 'base64url').toString()),

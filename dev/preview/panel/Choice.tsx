@@ -3,7 +3,7 @@ import {useId, type ReactElement} from 'react';
 interface ChoiceProps<Value> {
   label: string;
   value: Value;
-  options: Array<[Value, string]>;
+  options: Array<[NoInfer<Value>, string]>;
   onChange(value: Value): void;
 }
 
