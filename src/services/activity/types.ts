@@ -18,6 +18,8 @@ export interface Activity extends Service {
   state: Watched<ActivityState>;
   /** Adds the event, or replaces the one with its id. */
   save(event: CheckEvent): Promise<void>;
+  /** The events, once the history has been read. */
+  history(): Promise<readonly CheckEvent[]>;
   /** Reads the history again after an error. */
   reload(): Promise<void>;
 }
