@@ -7,7 +7,7 @@ import {
   type Item,
 } from '../../src/domain/items';
 import {judge} from '../../src/domain/judge';
-import type {Evidence} from '../../src/domain/judgeSubject';
+import {NOTHING_KNOWN, type Evidence} from '../../src/domain/judgeSubject';
 import {hostLink, parseLink} from '../../src/domain/links';
 import {parseNumber} from '../../src/domain/numbers';
 import {parseSender} from '../../src/domain/senders';
@@ -37,12 +37,7 @@ const EMPTY_PHONE: Evidence = {
     trusted: false,
     family: false,
   }),
-  reputation: () => ({
-    entry: null,
-    fetchedAt: null,
-    stale: false,
-    watchListed: false,
-  }),
+  reputation: () => NOTHING_KNOWN,
   directory: [],
 };
 

@@ -32,9 +32,10 @@ export function mayReachChild(
   sender: Sender | null,
   {standing}: Pick<Evidence, 'standing'>,
 ): boolean {
+  const numbers =
+    sender?.is === 'named' ? sender.contactNumbers : readingsOf(sender);
   return (
-    sender?.is === 'emergency' ||
-    readingsOf(sender).some(reading => standing(reading).trusted)
+    sender?.is === 'emergency' || numbers.some(each => standing(each).trusted)
   );
 }
 

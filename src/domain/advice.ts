@@ -40,6 +40,10 @@ export function topicOf(item: Item, findings: Findings): ScamTopic {
   return byWords ?? (links.length > 0 ? 'link' : BY_KIND[kind].topic);
 }
 
+export function scamStep(kind: Item['kind'], hasLink: boolean): NextStep {
+  return hasLink ? 'dontOpen' : BY_KIND[kind].avoid;
+}
+
 export function nextStepFor(item: Item, findings: Findings): NextStep {
   if (findings.realContact) {
     return 'useRealContact';
@@ -58,6 +62,6 @@ export function nextStepFor(item: Item, findings: Findings): NextStep {
     case 'suspicious':
       return 'askFamily';
     case 'scam':
-      return item.links.length > 0 ? 'dontOpen' : BY_KIND[item.kind].avoid;
+      return scamStep(item.kind, item.links.length > 0);
   }
 }

@@ -26,18 +26,13 @@ export function subjectPart(
   evidence: Evidence,
   circumstances?: Circumstances,
 ): PartResult {
-  const reportable = !posesAsSite(subject);
-  const reputation = reportable ? evidence.reputation(subject) : null;
+  const standing = evidence.standing(subject);
+  const reputation = posesAsSite(subject) ? null : evidence.reputation(subject);
   return {
     role,
     subject,
-    reportable,
-    ...judgeSubject(
-      subject,
-      evidence.standing(subject),
-      reputation,
-      circumstances,
-    ),
+    reportable: reputation !== null && !standing.trusted && !standing.family,
+    ...judgeSubject(subject, standing, reputation, circumstances),
   };
 }
 

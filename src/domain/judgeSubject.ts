@@ -30,6 +30,13 @@ export interface Circumstances {
   forged?: boolean;
 }
 
+export const NOTHING_KNOWN: Reputation = {
+  entry: null,
+  fetchedAt: null,
+  stale: false,
+  watchListed: false,
+};
+
 export const HIGHEST_SUSPICIOUS_SCORE = 0.79;
 
 /** The codes whose condition holds, in order. */

@@ -13,8 +13,8 @@ export type Sender =
   | {is: 'identified'; subject: Subject; forged: boolean}
   /** Digits that are a different valid number on each of the phone's SIMs. */
   | {is: 'ambiguous'; subject: Subject; readings: Subject[]}
-  /** A name on a notification: a saved contact's, or one that a stranger chose. */
-  | {is: 'named'; subject: Subject};
+  /** A name on a notification: a saved contact's, with their numbers, or one that a stranger chose. */
+  | {is: 'named'; subject: Subject; contactNumbers: Subject[]};
 
 export const MAX_SHORT_CODE_DIGITS = 6;
 /** The longest email address. */
@@ -64,6 +64,25 @@ export function parseSender(
   return dialled === null
     ? identified({kind: 'sender', value: NAMED_ADDRESS.exec(name)?.[1] ?? name})
     : dialledSender(dialled, regions);
+}
+
+/** A notification shows a number as it is, and anything else may be only a name. */
+export function parseNotifiedSender(
+  from: string | null,
+  contactNumbers: readonly string[],
+  regions: readonly string[],
+): Sender {
+  const sender = parseSender(from, regions);
+  if (sender.is !== 'identified' || dialledForm(sender.subject.value)) {
+    return sender;
+  }
+  return {
+    is: 'named',
+    subject: sender.subject,
+    contactNumbers: contactNumbers.flatMap(number =>
+      readingsOf(parseSender(number, regions)),
+    ),
+  };
 }
 
 /** The subjects that evidence about a sender is filed under. */

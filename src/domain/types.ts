@@ -45,6 +45,7 @@ export type ReasonCode =
   | 'forgedCallerId'
   | 'communityReports'
   | 'onWatchList'
+  | 'reportedSince'
   | 'scamWording'
   | 'scamLikeLink'
   | 'hiddenDestination'
@@ -113,7 +114,7 @@ export interface PartResult {
   role: 'sender' | 'link' | 'number' | 'wording';
   /** Null for the wording and for a hidden caller. */
   subject: Subject | null;
-  /** False for an emergency number, a page on a shared host and a sender who cannot be told for sure. */
+  /** False for an emergency or family number, a page on a shared host and a sender who cannot be told for sure. */
   reportable: boolean;
   verdict: Verdict;
   score: number;

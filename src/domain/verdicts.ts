@@ -1,5 +1,10 @@
-import {SCAM_FROM, SUSPICIOUS_FROM} from '@kithbell/contract/community';
+import {
+  SCAM_FROM,
+  SUSPICIOUS_FROM,
+  isRatedScam,
+} from '@kithbell/contract/community';
 import {VERDICTS, type Verdict} from '@kithbell/contract/vocabulary';
+import type {Reputation} from './types';
 
 interface Judged {
   verdict: Verdict;
@@ -11,6 +16,11 @@ export function verdictForScore(score: number): Verdict {
     return 'scam';
   }
   return score >= SUSPICIOUS_FROM ? 'suspicious' : 'unknown';
+}
+
+export function communitySaysScam(reputation: Reputation | null): boolean {
+  const entry = reputation?.entry;
+  return Boolean(reputation?.watchListed || (entry && isRatedScam(entry)));
 }
 
 export function warns({verdict}: Judged): boolean {

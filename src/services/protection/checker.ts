@@ -1,0 +1,88 @@
+import {MINUTE, SECOND} from '@kithbell/contract/time';
+import {subjectsOf, type Item} from '../../domain/items';
+import {judge} from '../../domain/judge';
+import {NOTHING_KNOWN, type Evidence} from '../../domain/judgeSubject';
+import type {CheckResult, Subject} from '../../domain/types';
+import type {Needs} from '../Services';
+
+export const LOOKUP_LIMIT = 3 * SECOND;
+const REUSE_ANSWERS_FOR = 15 * MINUTE;
+const MAX_REMEMBERED_HASHES = 4000;
+
+export interface CheckOptions {
+  /** Someone is waiting to read the evidence, so every answer is fetched afresh. */
+  byHand?: boolean;
+  timeoutMs?: number;
+}
+
+/** Gathers the evidence that the pure verdict functions take. */
+export interface Checker {
+  hashOf(subject: Subject): Promise<string>;
+  /** From what the phone holds. It follows later lookups. */
+  evidenceFor(subjects: readonly Subject[]): Promise<Evidence>;
+  /** False when some lookup did not finish in time. */
+  lookUp(
+    subjects: readonly Subject[],
+    options?: CheckOptions,
+  ): Promise<boolean>;
+  check(item: Item, options?: CheckOptions): Promise<CheckResult>;
+}
+
+export function createChecker({
+  core,
+  lists,
+  reputation,
+}: Needs<'lists' | 'reputation'>): Checker {
+  const {cryptography, network, scorer} = core.ports;
+  const hashes = new Map<string, string>();
+
+  async function hashOf({value}: Subject): Promise<string> {
+    const hash = hashes.get(value) ?? (await cryptography.sha256(value));
+    if (hashes.size >= MAX_REMEMBERED_HASHES) {
+      hashes.clear();
+    }
+    hashes.set(value, hash);
+    return hash;
+  }
+
+  async function evidenceFor(subjects: readonly Subject[]): Promise<Evidence> {
+    const hashed = await Promise.all(subjects.map(hashOf));
+    const byValue = new Map(subjects.map(({value}, at) => [value, hashed[at]]));
+    return {
+      directory: reputation.state.getState().directory,
+      standing: lists.standing,
+      reputation({value}) {
+        const hash = byValue.get(value);
+        return hash ? reputation.known(hash) : NOTHING_KNOWN;
+      },
+    };
+  }
+
+  async function lookUp(
+    subjects: readonly Subject[],
+    {byHand = false, timeoutMs = LOOKUP_LIMIT}: CheckOptions = {},
+  ): Promise<boolean> {
+    const open = subjects.filter(subject => {
+      const {blocked, markedSafe, trusted, family} = lists.standing(subject);
+      return !trusted && !family && (byHand || !(blocked || markedSafe));
+    });
+    return reputation.refresh(await Promise.all(open.map(hashOf)), {
+      maxAgeMs: byHand ? 0 : REUSE_ANSWERS_FOR,
+      timeoutMs,
+    });
+  }
+
+  return {
+    hashOf,
+    evidenceFor,
+    lookUp,
+    async check(item, options = {}) {
+      const subjects = subjectsOf(item);
+      const evidence = await evidenceFor([...subjects, ...item.mentions]);
+      const finished = await lookUp(subjects, options);
+      const offline =
+        !finished || (options.byHand === true && !network.isOnline());
+      return judge(item, evidence, scorer, offline);
+    },
+  };
+}

@@ -1,0 +1,87 @@
+import type {TFunction} from 'i18next';
+import {formatSubject} from '../../domain/subjects';
+import type {CheckEvent, PartResult, Subject} from '../../domain/types';
+import {warns} from '../../domain/verdicts';
+import type {Notice} from '../../ports/Notifier';
+import {dateWords} from '../../shared/format/dateWords';
+import {
+  describeEventSubject,
+  describeNextStep,
+  describeReasons,
+} from '../../shared/i18n/describeVerdict';
+import type {Needs} from '../Services';
+
+/** The warning for a caller who rings, or null when there is nothing to say. */
+export function callLabel(t: TFunction, caller: PartResult): string | null {
+  if (warns(caller)) {
+    const key = caller.verdict === 'scam' ? 'scamCall' : 'suspiciousCall';
+    return t(`protectionNotices.${key}`);
+  }
+  // Most scam numbers never collect the five reports that give a score.
+  const hasFewReports =
+    caller.verdict === 'unknown' && caller.reputation?.entry?.scamReports;
+  return hasFewReports || caller.reasons.includes('forgedCallerId')
+    ? t('protectionNotices.doubtfulCall')
+    : null;
+}
+
+function titleOf(
+  t: TFunction,
+  {channel, action, result}: CheckEvent,
+): string | null {
+  const [caller] = result.parts;
+  if (channel === 'call') {
+    const label = caller ? callLabel(t, caller) : null;
+    return action === 'blocked' ? t('protectionNotices.blockedCall') : label;
+  }
+  if (channel === 'sms' && warns(result)) {
+    const key = result.verdict === 'scam' ? 'scamText' : 'suspiciousText';
+    return t(`protectionNotices.${key}`);
+  }
+  return channel === 'web' ? t('protectionNotices.stoppedPage') : null;
+}
+
+export function noticeFor(
+  {core, settings}: Needs<'settings'>,
+  event: CheckEvent,
+): Notice | null {
+  const {t, language} = core.i18n;
+  const title = titleOf(t, event);
+  if (!title) {
+    return null;
+  }
+  const {id, channel, action, result} = event;
+  const {region} = settings.state.getState();
+  const name = describeEventSubject(t, event, region);
+  const dates = dateWords(t, language, core.now());
+  const isBlockedCall = channel === 'call' && action === 'blocked';
+  return {
+    id,
+    title,
+    category: isBlockedCall ? 'blockedCalls' : 'warnings',
+    body: t('protectionNotices.body', {
+      subject: channel === 'web' ? name : t('protectionNotices.from', {name}),
+      reason: describeReasons(t, result, dates, region)[0] ?? '',
+      nextStep: describeNextStep(t, result),
+    }),
+    target: {screen: 'event', id},
+  };
+}
+
+export function followUpNotice(
+  {core, settings}: Needs<'settings'>,
+  {id, at}: CheckEvent,
+  subject: Subject,
+): Notice {
+  const {t, language} = core.i18n;
+  return {
+    id,
+    category: 'warnings',
+    title: t('protectionNotices.followUp.title'),
+    body: t('protectionNotices.followUp.body', {
+      name: formatSubject(subject, settings.state.getState().region),
+      when: dateWords(t, language, core.now()).ago(at),
+    }),
+    target: {screen: 'event', id},
+  };
+}

@@ -1,0 +1,102 @@
+import {textItem} from '../../domain/items';
+import {
+  parseNotifiedSender,
+  parseSender,
+  type Sender,
+} from '../../domain/senders';
+import {warns} from '../../domain/verdicts';
+import type {ScreeningHandlers} from '../../ports/Screening';
+import type {Outcome} from './outcomes';
+import type {Path} from './path';
+import {regionsOrSetting} from './regions';
+import {createTwins, type Arrival} from './twinTexts';
+
+/** How long a notification that shows only a name waits for the SMS with the number. */
+const WAIT_FOR_SMS_MS = 1500;
+
+interface Checked {
+  outcome: Outcome;
+  answer: 'allow' | 'dismiss';
+}
+
+/** One message, by however many routes it comes. */
+interface Message {
+  checked?: Promise<Checked>;
+}
+
+/** A name with no number behind it may be a parent's, so it is hidden only when the message warns. */
+function answerFor(
+  {silent, result}: Outcome,
+  sender: Sender,
+): Checked['answer'] {
+  const mayBeAnyone =
+    sender.is === 'named' && sender.contactNumbers.length === 0;
+  return silent && (!mayBeAnyone || warns(result)) ? 'dismiss' : 'allow';
+}
+
+/** Takes the earlier event's place, and repeats neither its notification nor its alert. */
+function replacing(earlier: Outcome, outcome: Outcome): Outcome {
+  return {
+    ...outcome,
+    id: earlier.id,
+    at: earlier.at,
+    silent: outcome.silent || (warns(earlier.result) && !earlier.silent),
+    alert: earlier.alert ? null : outcome.alert,
+  };
+}
+
+export function createTextScreen(path: Path): ScreeningHandlers['onText'] {
+  const {core, settings, checker, outcomes} = path;
+  const twins = createTwins<Message>();
+
+  async function decide(
+    {sender, wording}: Arrival,
+    regions: string[],
+  ): Promise<Outcome> {
+    try {
+      const result = await checker.check(textItem(wording, sender, regions));
+      return outcomes.decide('sms', result, {sender});
+    } catch (error) {
+      return outcomes.unchecked('sms', error);
+    }
+  }
+
+  async function check(
+    arrival: Arrival,
+    regions: string[],
+    earlier?: Promise<Checked>,
+  ): Promise<Checked> {
+    const outcome = await decide(arrival, regions);
+    outcomes.recordAfterAnswer(
+      earlier ? replacing((await earlier).outcome, outcome) : outcome,
+    );
+    return {outcome, answer: answerFor(outcome, arrival.sender)};
+  }
+
+  return async ({from, parts, via, contactNumbers = [], regions: sims}) => {
+    const regions = regionsOrSetting(sims, settings);
+    const sender =
+      via === 'sms'
+        ? parseSender(from, regions)
+        : parseNotifiedSender(from, contactNumbers, regions);
+    const arrival = {via, sender, wording: parts.join(''), at: core.now()};
+    const twin = twins.take(arrival);
+    const message = twin?.kept ?? {};
+    if (!twin) {
+      twins.expect(arrival, message);
+      if (sender.is === 'named') {
+        await new Promise<void>(done =>
+          core.ports.clock.after(WAIT_FOR_SMS_MS, done),
+        );
+      }
+    }
+    const tellsMore =
+      via === 'sms' &&
+      (twin?.sender.is !== sender.is ||
+        twin.wording.length < arrival.wording.length);
+    if (!message.checked || tellsMore) {
+      message.checked = check(arrival, regions, message.checked);
+    }
+    return (await message.checked).answer;
+  };
+}
