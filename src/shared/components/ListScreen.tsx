@@ -18,7 +18,7 @@ interface Props<Item>
   /** Scrolls with the list, above it: filters, a search box, notices. */
   header?: ReactNode;
   /** Shown when there are no items: an empty, loading or error state. */
-  empty: ReactElement;
+  empty: ReactElement | null;
 }
 
 // Lists are newest first, so a new item must push the others down into view.

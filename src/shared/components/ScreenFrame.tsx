@@ -10,6 +10,7 @@ import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {makeStyles, MAX_CONTENT_WIDTH, space, TOUCH_TARGET} from '../theme';
 import {IconButton} from './IconButton';
+import {SaveWarning} from './SaveWarning';
 import {Text} from './Text';
 
 export interface ScreenFrameProps {
@@ -47,6 +48,7 @@ export function ScreenFrame({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <View role="main" style={[styles.column, safeArea]}>
+        <SaveWarning />
         <View style={styles.header}>
           {inTabs || isFirst ? (
             leading

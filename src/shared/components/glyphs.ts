@@ -33,6 +33,7 @@ export const glyphs = {
   block: `${FACE}M5.7 5.7l12.6 12.6`,
   briefcase: `${box(3, 7.5, 18, 12.5)}M8.5 7.5V4h7v3.5M3 13h18`,
   bulb: 'M9 17c0-2.5-3-3.8-3-8a6 6 0 0 1 12 0c0 4.2-3 5.5-3 8zM10 20.7h4',
+  bullet: ring(12, 12, 1) + ring(12, 12, 2.5),
   card: `${box(2.5, 5, 19, 14)}M2.5 10h19M6.5 15h4`,
   chart: 'M3.5 18l6-6.5 4 3.5 7-8.5M15.5 6.5h5v5',
   check: 'M5 12.5l4.7 4.7L19 7',

@@ -1,3 +1,4 @@
+export {ActionButton} from './ActionButton';
 export {ActionRow} from './ActionRow';
 export {Appear} from './Appear';
 export {Avatar} from './Avatar';
@@ -20,6 +21,7 @@ export {Row} from './Row';
 export {RowGroup} from './RowGroup';
 export {Screen} from './Screen';
 export {Section} from './Section';
+export {Segments} from './Segments';
 export {Sheet} from './Sheet';
 export {Stack} from './Stack';
 export {EmptyState, ErrorState, LoadingState} from './States';

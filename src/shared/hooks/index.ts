@@ -2,4 +2,6 @@ export {useAction, type Action} from './useAction';
 export {useAnnouncement} from './useAnnouncement';
 export {useDates} from './useDates';
 export {useDiscardGuard} from './useDiscardGuard';
+export {useHousehold, type MyHousehold} from './useHousehold';
+export {useRegion} from './useRegion';
 export {useServices} from './useServices';
