@@ -1,0 +1,55 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+import {
+  Card,
+  IconTile,
+  Notice,
+  Screen,
+  Section,
+  Stack,
+  Text,
+} from '../../shared/components';
+import {useDates, useHousehold, useServices} from '../../shared/hooks';
+import {Checkout} from '../../shared/upgrade/Checkout';
+import {PremiumFeatures} from '../../shared/upgrade/PremiumFeatures';
+import {DeviceMeter} from './DeviceMeter';
+
+export function PlanScreen(): ReactElement {
+  const {t} = useTranslation();
+  const {family, devices, isKid} = useHousehold();
+  const {subscription, lapsed} = useStore(useServices().plan.state);
+  const dates = useDates();
+  const premium = family.planId === 'premium';
+  return (
+    <Screen title={t('plan.title')}>
+      {lapsed && !premium && (
+        <Notice
+          tone="warning"
+          title={t('plan.lapsed.title')}
+          message={t('plan.lapsed.message')}
+        />
+      )}
+      <Card testID="current-plan">
+        <Stack row>
+          <IconTile name={premium ? 'star' : 'shield'} solid={premium} />
+          <Stack grow gap="xs">
+            <Text variant="label">{t('plan.current')}</Text>
+            <Text variant="figure">{t(`plan.name.${family.planId}`)}</Text>
+          </Stack>
+        </Stack>
+        <Text>{t(`plan.summary.${family.planId}`)}</Text>
+        <DeviceMeter used={devices.length} limit={family.deviceLimit} />
+        {premium && subscription.renewsAt !== null && (
+          <Text variant="caption">
+            {t('plan.paidUntil', {date: dates.date(subscription.renewsAt)})}
+          </Text>
+        )}
+      </Card>
+      <Section title={t(premium ? 'plan.included' : 'plan.adds')}>
+        <PremiumFeatures />
+      </Section>
+      {!premium && !isKid && <Checkout />}
+    </Screen>
+  );
+}
