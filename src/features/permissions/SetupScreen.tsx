@@ -1,0 +1,95 @@
+import {useEffect, useRef, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
+import {useStore} from 'zustand';
+import {useAppNavigation} from '../../navigation/routes';
+import type {PermissionKind} from '../../ports/Permissions';
+import {
+  ActionButton,
+  Appear,
+  Card,
+  IconTile,
+  Screen,
+  Segments,
+  Stack,
+  Text,
+} from '../../shared/components';
+import {useAnnouncement, useHousehold, useServices} from '../../shared/hooks';
+import {Consent} from './Consent';
+import {PERMISSION_ICON} from './permissionLooks';
+import {PhoneLimits} from './PhoneLimits';
+import {StepList} from './StepList';
+
+/** A phone that has just joined links first, while the person who invited it is at hand. */
+function useLinkingFirst(): void {
+  const {keys} = useServices();
+  const navigation = useAppNavigation();
+  const joined = useHousehold().devices.length > 1;
+  useEffect(() => {
+    if (joined && !keys.state.getState().linked) {
+      navigation.navigate('LinkPhone');
+    }
+  }, [joined, keys, navigation]);
+}
+
+export function SetupScreen(): ReactElement {
+  const {t} = useTranslation();
+  const {coverage, settings} = useServices();
+  const steps = useStore(coverage.state, state => state.steps);
+  const scroll = useRef<ScrollView>(null);
+  // An iPhone doesn't tell how some steps were answered, so each is offered once.
+  const [offered, setOffered] = useState<PermissionKind[]>([]);
+  const place = steps.findIndex(
+    ({kind, status}) =>
+      (status === 'notAsked' || status === 'unknown') &&
+      !offered.includes(kind),
+  );
+  const next = steps[place]?.kind;
+  useAnnouncement(next && t(`coverage.step.${next}.title`));
+  useLinkingFirst();
+
+  function moveOnFrom(kind: PermissionKind): void {
+    setOffered(kinds => [...kinds, kind]);
+    scroll.current?.scrollTo({y: 0, animated: false});
+  }
+
+  return (
+    <Screen
+      title={t('coverage.title')}
+      scrollRef={scroll}
+      footer={
+        <ActionButton
+          variant={next ? 'quiet' : 'filled'}
+          label={t(next ? 'coverage.later' : 'coverage.finish')}
+          action={() => settings.update({setupDone: true})}
+        />
+      }>
+      {next ? (
+        <Appear key={next}>
+          <Card testID="consent">
+            <Segments filled={place + 1} total={steps.length} />
+            <Stack row>
+              <IconTile name={PERMISSION_ICON[next]} solid />
+              <Stack grow gap="xs">
+                <Text variant="label">
+                  {t('coverage.stepCount', {
+                    step: place + 1,
+                    steps: steps.length,
+                  })}
+                </Text>
+                <Text variant="figure" role="heading" aria-level={2}>
+                  {t(`coverage.step.${next}.title`)}
+                </Text>
+              </Stack>
+            </Stack>
+            <Consent kind={next} onAnswered={() => moveOnFrom(next)} />
+          </Card>
+        </Appear>
+      ) : (
+        <Text>{t('coverage.changeLater')}</Text>
+      )}
+      <StepList steps={steps} />
+      <PhoneLimits />
+    </Screen>
+  );
+}
