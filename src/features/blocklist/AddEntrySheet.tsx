@@ -1,0 +1,84 @@
+import {useState, type ReactElement} from 'react';
+import {WHOLE_FAMILY} from '@kithbell/contract/lists';
+import {useTranslation} from 'react-i18next';
+import {formatSubject} from '../../domain/subjects';
+import {parseBlocklistEntry} from '../../domain/typed';
+import {
+  Button,
+  ErrorState,
+  Sheet,
+  SwitchRow,
+  TextField,
+  useToast,
+} from '../../shared/components';
+import {useParsedField} from '../../shared/forms/useField';
+import {
+  useAction,
+  useHousehold,
+  useRegion,
+  useServices,
+} from '../../shared/hooks';
+
+interface Props {
+  visible: boolean;
+  onClose: () => void;
+  onAdded: () => void;
+}
+
+export function AddEntrySheet({
+  visible,
+  onClose,
+  onAdded,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const {lists} = useServices();
+  const {members} = useHousehold();
+  const region = useRegion();
+  const toast = useToast();
+  const field = useParsedField(text => parseBlocklistEntry(text, region));
+  const [forFamily, setForFamily] = useState(false);
+  const add = useAction(
+    async () => {
+      const subject = field.read();
+      if (subject) {
+        await lists.block(subject, forFamily ? WHOLE_FAMILY : undefined);
+        field.props.onChangeText('');
+        setForFamily(false);
+        toast({
+          message: t('blocklist.blocked', {
+            subject: formatSubject(subject, region),
+          }),
+        });
+        onAdded();
+      }
+    },
+    {inline: true},
+  );
+  return (
+    <Sheet visible={visible} title={t('blocklist.add.title')} onClose={onClose}>
+      <TextField
+        {...field.props}
+        autoFocus
+        label={t('blocklist.add.label')}
+        hint={t('blocklist.add.hint')}
+        autoCapitalize="none"
+        autoCorrect={false}
+        onSubmitEditing={() => add.run()}
+      />
+      {members.length > 1 && (
+        <SwitchRow
+          title={t('blocklist.add.forFamily')}
+          value={forFamily}
+          onChange={setForFamily}
+        />
+      )}
+      {add.error && <ErrorState message={add.error} />}
+      <Button
+        icon="block"
+        label={t('check.block')}
+        busy={add.busy}
+        onPress={add.run}
+      />
+    </Sheet>
+  );
+}
