@@ -1,0 +1,92 @@
+import type {ReactElement} from 'react';
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useStore} from 'zustand';
+import {Icon, Text, Touchable, type IconName} from '../shared/components';
+import {useServices} from '../shared/hooks';
+import {makeStyles, radius, space} from '../shared/theme';
+import type {TabParams} from './routes';
+
+const ICONS: Record<keyof TabParams, IconName> = {
+  Home: 'home',
+  Check: 'search',
+  Inbox: 'inbox',
+  Family: 'family',
+  KidTips: 'bulb',
+  More: 'more',
+};
+const MAX_BADGE = 99;
+
+export function TabBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const unread = useStore(useServices().alerts.state, inbox => inbox.unread);
+  return (
+    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      {state.routes.map((route, index) => {
+        const name = route.name as keyof TabParams;
+        const selected = index === state.index;
+        const color = selected ? 'accent' : 'secondary';
+        const label = t(`common.tabs.${name}`);
+        const count = name === 'Inbox' ? unread : 0;
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-selected={selected}
+            aria-label={
+              count > 0 ? t('common.tabs.unread', {label, count}) : label
+            }
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}>
+            <View style={[styles.pill, selected && styles.selected]}>
+              <Icon name={ICONS[name]} color={color} />
+              {count > 0 && (
+                <View style={styles.badge}>
+                  <Text variant="tab" color="onAccent">
+                    {count > MAX_BADGE ? `${MAX_BADGE}+` : count}
+                  </Text>
+                </View>
+              )}
+            </View>
+            <Text variant="tab" color={color} center>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.page,
+  },
+  tab: {flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6},
+  pill: {
+    paddingHorizontal: 14,
+    paddingVertical: space.xs,
+    borderRadius: radius.lg,
+  },
+  selected: {backgroundColor: colors.accentTint},
+  badge: {
+    position: 'absolute',
+    top: -3,
+    right: 0,
+    alignItems: 'center',
+    minWidth: 20,
+    paddingHorizontal: 5,
+    paddingVertical: 2,
+    borderRadius: radius.pill,
+    backgroundColor: colors.danger,
+  },
+}));

@@ -1,0 +1,45 @@
+import type {ComponentType} from 'react';
+import {ActivityScreen} from '../features/activity/ActivityScreen';
+import {EventDetailScreen} from '../features/activity/EventDetailScreen';
+import {BlocklistScreen} from '../features/blocklist/BlocklistScreen';
+import {CreateFamilyScreen} from '../features/onboarding/CreateFamilyScreen';
+import {CreateOrJoinScreen} from '../features/onboarding/CreateOrJoinScreen';
+import {SignInScreen} from '../features/onboarding/SignInScreen';
+import {WelcomeScreen} from '../features/onboarding/WelcomeScreen';
+import {PermissionsScreen} from '../features/permissions/PermissionsScreen';
+import {SetupScreen} from '../features/permissions/SetupScreen';
+import {PlanScreen} from '../features/plan/PlanScreen';
+import type {StackParams} from './routes';
+import {Tabs} from './Tabs';
+
+export type Stage = 'signedOut' | 'noFamily' | 'newPhone' | 'setup' | 'active';
+
+type Screens = Partial<Record<keyof StackParams, () => ComponentType>>;
+
+/**
+ * The screens of each stage, its opening screen first. Metro moves an import to
+ * where it is used, so a screen's code loads only when its function is called.
+ */
+export const STAGES: Record<Stage, Screens> = {
+  signedOut: {
+    Welcome: () => WelcomeScreen,
+    SignIn: () => SignInScreen,
+  },
+  noFamily: {
+    CreateOrJoin: () => CreateOrJoinScreen,
+    CreateFamily: () => CreateFamilyScreen,
+  },
+  newPhone: {},
+  setup: {
+    Setup: () => SetupScreen,
+  },
+  active: {
+    Tabs: () => Tabs,
+    SignIn: () => SignInScreen,
+    Permissions: () => PermissionsScreen,
+    Activity: () => ActivityScreen,
+    EventDetail: () => EventDetailScreen,
+    Blocklist: () => BlocklistScreen,
+    Plan: () => PlanScreen,
+  },
+};
