@@ -1,0 +1,16 @@
+package com.kithbell.checks
+
+import java.util.HexFormat
+
+/** UDP from port 49999 to 53, asking for the A record of pay.example.net. */
+private const val DATAGRAM = "c34f003500290000" + "123401000001000000000000" + "03706179076578616d706c65036e657400" + "00010001"
+
+val IPV4_QUERY: ByteArray = HexFormat.of().parseHex("4500003d0000400040110000" + "c0000234c0000235" + DATAGRAM)
+
+val IPV6_QUERY: ByteArray =
+    HexFormat.of().parseHex("6000000000291140" + "fd6b6974686200000000000000000052" + "fd6b6974686200000000000000000053" + DATAGRAM)
+
+fun ByteArray.withByte(
+    at: Int,
+    value: Int,
+): ByteArray = copyOf().also { it[at] = value.toByte() }
