@@ -14,13 +14,13 @@ export interface WatchListUpdate {
   version: number;
   /** The list reflects every report and record up to then. */
   builtAt: Instant;
-  /** Of each shard, once the update is applied. */
-  checksums: string[];
+  /** Of the shards' checksums run together, once the update is applied. */
+  checksum: string;
   changes: WatchListChanges;
   /** Whole shards by index, for a phone that changes cannot bring up to date. */
-  shards: Record<number, string>;
-  /** Null when the phone's is current. */
-  directory: Directory | null;
+  shards?: Record<number, string>;
+  /** Left out when the phone's is current. */
+  directory?: Directory;
 }
 
 const checksum = z.string().max(64);

@@ -7,14 +7,7 @@ import {
   applyChanges,
   type WatchListChanges,
 } from '@kithbell/contract/watchListChanges';
-import {
-  arrayOf,
-  isNumber,
-  isString,
-  nullOr,
-  recordOf,
-  shapeOf,
-} from '../core/guards';
+import {isNumber, isString, optional, recordOf, shapeOf} from '../core/guards';
 import type {Core} from '../core/types';
 import {areChanges, isDirectory, type HeldWatchList} from './watchListStorage';
 
@@ -24,10 +17,10 @@ const TIME_LIMIT = 2 * MINUTE;
 const isUpdate = shapeOf<WatchListUpdate>({
   version: isNumber,
   builtAt: isNumber,
-  checksums: arrayOf(isString),
+  checksum: isString,
   changes: areChanges,
-  shards: recordOf(isString),
-  directory: nullOr(isDirectory),
+  shards: optional(recordOf(isString)),
+  directory: optional(isDirectory),
 });
 
 export interface Download {
@@ -46,12 +39,15 @@ export function createWatchListDownload({
 }: Core): (held: HeldWatchList) => Promise<Download> {
   const lastHashed: Array<{shard: string; checksum: string}> = [];
 
+  async function checksumOf(text: string): Promise<string> {
+    return checksumFrom(await ports.cryptography.sha256(text));
+  }
+
   async function checksumsOf(shards: readonly string[]): Promise<string[]> {
     // One at a time, so that a ringing call never waits behind all sixteen.
     for (const [index, shard] of shards.entries()) {
       if (lastHashed[index]?.shard !== shard) {
-        const checksum = checksumFrom(await ports.cryptography.sha256(shard));
-        lastHashed[index] = {shard, checksum};
+        lastHashed[index] = {shard, checksum: await checksumOf(shard)};
       }
     }
     return lastHashed.map(({checksum}) => checksum);
@@ -74,9 +70,10 @@ export function createWatchListDownload({
       throw new Refusal('unavailable');
     }
     const shards = applyChanges(held.shards, update.changes).map(
-      (shard, index) => update.shards[index] ?? shard,
+      (shard, index) => update.shards?.[index] ?? shard,
     );
-    if ((await checksumsOf(shards)).join() !== update.checksums.join()) {
+    const checksum = await checksumOf((await checksumsOf(shards)).join(''));
+    if (checksum !== update.checksum) {
       if (version === null) {
         throw new Refusal('unavailable');
       }
@@ -92,7 +89,7 @@ export function createWatchListDownload({
         directory: update.directory ?? held.directory,
       },
       builtAt: update.builtAt,
-      changes: Object.keys(update.shards).length > 0 ? null : update.changes,
+      changes: update.shards ? null : update.changes,
     };
   }
 

@@ -9,6 +9,7 @@ import {
 import type {Firestore} from 'firebase-admin/firestore';
 import type {Handler} from '../../core/types';
 import {readDirectory} from '../directory';
+import {checksumOf} from '../hashes';
 import {
   DELTAS,
   HEAD,
@@ -69,10 +70,10 @@ async function listUpdateFor(
 ): Promise<ListUpdate> {
   const head = headOf(await db.doc(HEAD).get());
   if (head.checksums.join() === checksums.join()) {
-    return {head, changes: NO_CHANGES, shards: {}};
+    return {head, changes: NO_CHANGES};
   }
   const changes = await changesSince(db, version, head);
-  return changes ? {head, changes, shards: {}} : differingShards(db, checksums);
+  return changes ? {head, changes} : differingShards(db, checksums);
 }
 
 export const syncWatchList: Handler<'syncWatchList'> = async (
@@ -84,7 +85,8 @@ export const syncWatchList: Handler<'syncWatchList'> = async (
   const {version, builtAt, checksums, directoryChecksum} = head;
   const directory =
     directoryChecksum === held.directoryChecksum
-      ? null
+      ? undefined
       : await readDirectory(db);
-  return {version, builtAt, checksums, changes, shards, directory};
+  const checksum = checksumOf(checksums.join(''));
+  return {version, builtAt, checksum, changes, shards, directory};
 };
