@@ -35,3 +35,8 @@ export function isRealEnding(label: string): boolean {
     (host !== undefined && parse(host, PARSED_HOST).isIcann === true)
   );
 }
+
+/** Whether a name is registered under a suffix of several labels, such as `co.uk`. */
+export function hasLongSuffix(host: string): boolean {
+  return domainOf(host).split('.').length > 2;
+}

@@ -1,5 +1,5 @@
 import {trimEnd} from './characters';
-import {isAddress, isRealEnding} from './hosts';
+import {hasLongSuffix, isAddress, isRealEnding} from './hosts';
 
 /** What dotted words in a text may stand for. */
 export interface HostReadings {
@@ -13,15 +13,25 @@ const DOTS = /[.。．｡]/;
 const NEVER_PROSE = /^(?:com|net|org|gov|edu|info|biz|xyz|example)$/i;
 const CAPITALISED = /^[A-Z][a-z]+$/;
 const MAX_GLUED_WORDS = 3;
+/** An ending that runs into an emoji or another script, or into the next sentence. */
+const BEFORE_GLUE = [
+  /^[a-z]+(?=[^a-z\d\u00c0-\u052f\u1e00-\u1eff])/i,
+  /^[a-z]{3,}(?=[A-Z\d])/,
+];
+/** Has a digit or a hyphen, or is longer than nearly any word. */
+const MADE_UP_NAME = /[a-z][-\d]|[-\d][a-z]{3}|^[a-z]{12}/;
+/** Unlike a version or a dotted phone number. */
+const LIKELY_ADDRESS =
+  /^(?=\d{3}|.*\d{3}.*\d{3})(?:(?:25[0-5]|2[0-4]\d|1\d\d|[1-9]?\d)(?:\.|$)){4}$/;
 
 /** Real endings that are also everyday English or Spanish words, or file types. */
 const EVERYDAY_WORDS = new Set(
   `ad ah al am as at be by da de do eg eh es ga ha id ie im in is it la ma me mo
   mr ms my na no ok pa pm re se si so st to tu us ya yo
   age baby best book bye buy call car care case cool dad date day deal eat
-  family fast final food free fun gift got help here home hot how like living
+  family fast final food free fun gift got help here home hot how ice like
   lol love man meet mom new next now off one open pay phone play read room run
-  safe save school show talk team tel test today wow work you
+  living onion safe save school show talk team tel test today wow work you
   md mov pl py rs sh zip`.split(/\s+/),
 );
 
@@ -30,12 +40,10 @@ function upToRealEnding(labels: readonly string[]): string[] {
   const shortest = Math.max(2, labels.length - MAX_GLUED_WORDS);
   for (let length = labels.length; length >= shortest; length -= 1) {
     const label = labels[length - 1] ?? '';
-    const beforeGlue = /^[a-z]+(?=[^a-z\d\u00c0-\u052f\u1e00-\u1eff])/i.exec(
+    const ending = [
       label,
-    )?.[0];
-    const ending = [label, beforeGlue].find(
-      option => option && isRealEnding(option),
-    );
+      ...BEFORE_GLUE.map(start => start.exec(label)?.[0]),
+    ].find(option => option && isRealEnding(option));
     if (ending) {
       return [...labels.slice(0, length - 1), ending];
     }
@@ -61,12 +69,10 @@ function readsAsProse(labels: readonly string[]): boolean {
   if (labels.length === 2 ? /^(?:.|\d+)$/.test(name) : /^\d+$/.test(name)) {
     return true;
   }
-  const looksMadeUp =
-    /[a-z][-\d]|-[a-z]/i.test(name) ||
-    (labels.length > 2 && /^(?:com?|org|net|go[vb]|ac|edu)$/i.test(name));
   return (
-    !looksMadeUp &&
-    (startsSentence(labels) || EVERYDAY_WORDS.has(ending.toLowerCase()))
+    (startsSentence(labels) || EVERYDAY_WORDS.has(ending.toLowerCase())) &&
+    !MADE_UP_NAME.test(name.toLowerCase()) &&
+    !hasLongSuffix(labels.join('.').toLowerCase())
   );
 }
 
@@ -77,7 +83,7 @@ export function readHost(written: string, hasScheme: boolean): HostReadings {
   const host = trimEnd(written, '.。．｡-_');
   const labels = upToRealEnding(host.split(DOTS));
   if (labels.length === 0) {
-    return hasScheme
+    return hasScheme || (isAddress(host) && LIKELY_ADDRESS.test(host))
       ? sure(host)
       : {likely: null, possible: isAddress(host) ? host : null};
   }

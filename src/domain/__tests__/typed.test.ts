@@ -1,0 +1,68 @@
+import {MAX_CHECK_LENGTH, parseBlocklistEntry, parseTyped} from '../typed';
+
+describe("Scam Check's box", () => {
+  test.each([
+    [' (415) 555-0132\n', 'number'],
+    ['tel:+14155550132', 'number'],
+    ['415.555.0132', 'number'],
+    ['911', 'number'],
+    ['72468', 'sender'],
+    ['Courier365', 'sender'],
+    ['refunds@example.com', 'sender'],
+    ['example.com', 'link'],
+    ['parcel.it', 'link'],
+    ['example [.] com', 'link'],
+    ['203.0.113.9', 'link'],
+    ['https://example.org/?u=https://example.com', 'link'],
+    ['example.org,example.com', 'text'],
+    ['Tap:example.com', 'text'],
+    ['Note: ring 415 555 0132', 'text'],
+    ['a '.repeat(MAX_CHECK_LENGTH / 2), 'text'],
+  ])('reads case %# as a kind of its own', (typed, kind) => {
+    expect(parseTyped(typed, 'US')).toMatchObject({value: {kind}});
+  });
+
+  test.each([
+    ['empty', ' \u200b\n'],
+    ['invalidNumber', '00000'],
+    ['invalidNumber', '+1 415 555'],
+    ['invalidNumber', '415-555-O132'],
+    ['missingAreaCode', '555-0132'],
+    ['invalidLink', 'https://'],
+    ['unsupportedScheme', 'ftp://example.com/a'],
+    ['tooLong', 'a'.repeat(MAX_CHECK_LENGTH + 1)],
+  ])('says %s', (problem, typed) => {
+    expect(parseTyped(typed, 'US')).toEqual({problem});
+  });
+});
+
+describe("the Blocklist's box", () => {
+  test.each([
+    ['415 555 0132', 'number', '+14155550132'],
+    ['Ring 415 555 0132', 'number', '+14155550132'],
+    ['https://pay.Example.com/a', 'domain', 'example.com'],
+    [
+      'https://example.org/r?u=https%3A%2F%2Fexample.com',
+      'domain',
+      'example.com',
+    ],
+    ['bit.ly', 'domain', 'bit.ly'],
+    ['724 68', 'sender', '72468'],
+    ['Prize  Desk', 'sender', 'prize desk'],
+    ['Refunds@example.com', 'sender', 'refunds@example.com'],
+  ])('reads %j', (typed, kind, value) => {
+    expect(parseBlocklistEntry(typed, 'US')).toEqual({value: {kind, value}});
+  });
+
+  test.each([
+    ['911', 'emergencyNumber'],
+    ['sites.google.com', 'sharedHost'],
+    ['bit.ly/a1', 'sharedHost'],
+    ['example.org example.com', 'invalidEntry'],
+    ['???', 'invalidEntry'],
+    ['', 'invalidEntry'],
+    ['555-0132', 'missingAreaCode'],
+  ])('refuses %j', (typed, problem) => {
+    expect(parseBlocklistEntry(typed, 'US')).toEqual({problem});
+  });
+});
