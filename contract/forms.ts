@@ -23,7 +23,7 @@ const UNPRINTABLE =
 const SOMETHING_VISIBLE = /[^\s\u200c-\u200d\u3164]/;
 
 const tidy = (typed: string): string =>
-  typed.normalize('NFC').replace(UNPRINTABLE, '').replace(/\s+/g, ' ').trim();
+  typed.replace(UNPRINTABLE, '').normalize('NFC').replace(/\s+/g, ' ').trim();
 
 const name = z
   .string()

@@ -1,8 +1,10 @@
 import {SECOND} from '@kithbell/contract/time';
 import type {PhoneStatus} from '../../ports/Permissions';
 import type {BackgroundWork} from '../../ports/Screening';
+import type {Watched} from '../core/types';
 import type {Needs} from '../Services';
 import {webFilterLock, type Duty} from './channels';
+import type {CoverageState} from './types';
 
 const FILTER_START_UP = 3 * SECOND;
 
@@ -11,17 +13,17 @@ export interface BackgroundWorker {
   apply(duty: Duty, status: PhoneStatus): Promise<void>;
   /** The next `apply` asks again, which restarts whatever the system has stopped. */
   askAgain(): void;
-  /** The filter was asked to start a moment ago, and is not yet to be called broken. */
-  isFilterStarting(): boolean;
+  /** Waits a moment for a filter that was just asked to start, which is not yet to be called broken. */
+  filterStartUp(): Promise<void>;
 }
 
 export function createBackgroundWorker(
   {core, family}: Needs<'family'>,
-  onStartUpOver: () => Promise<void>,
+  coverage: Watched<CoverageState>,
 ): BackgroundWorker {
   const {i18n, lifetime, ports} = core;
   let asked = '';
-  let cancelStartUp: (() => void) | undefined;
+  let startUp: Promise<void> | undefined;
 
   function workFor(duty: Duty, {permissions}: PhoneStatus): BackgroundWork {
     const {phase, household} = family.state.getState();
@@ -39,6 +41,23 @@ export function createBackgroundWorker(
     };
   }
 
+  function untilFilterAnswers(): Promise<void> {
+    return new Promise(resolve => {
+      const cancelTimer = ports.clock.after(FILTER_START_UP, finish);
+      const unsubscribe = coverage.subscribe(({webFilter}) => {
+        if (webFilter !== 'stopped') {
+          finish();
+        }
+      });
+      function finish(): void {
+        cancelTimer();
+        unsubscribe();
+        startUp = undefined;
+        resolve();
+      }
+    });
+  }
+
   return {
     async apply(duty, status) {
       const work = workFor(duty, status);
@@ -49,16 +68,13 @@ export function createBackgroundWorker(
       }
       asked = request;
       if (work.webFilter && status.webFilter === 'stopped') {
-        cancelStartUp ??= lifetime.after(FILTER_START_UP, () => {
-          cancelStartUp = undefined;
-          return onStartUpOver();
-        });
+        startUp ??= untilFilterAnswers();
       }
       await ports.screening.setBackgroundWork(work);
     },
     askAgain() {
       asked = '';
     },
-    isFilterStarting: () => cancelStartUp !== undefined,
+    filterStartUp: async () => startUp,
   };
 }

@@ -1,5 +1,6 @@
 import type {HealthReport} from '@kithbell/contract/family';
 import {MINUTE} from '@kithbell/contract/time';
+import type {Mode} from '@kithbell/contract/vocabulary';
 import {createStore} from 'zustand/vanilla';
 import type {PermissionKind} from '../../ports/Permissions';
 import {arrayOf, isString} from '../core/guards';
@@ -28,9 +29,9 @@ export function createCoverage(
   const {data, lifetime} = core;
   const {permissions, phone, push} = core.ports;
   const state = createStore(() => UNKNOWN);
-  const report = createHealthReporter(needs, () => health);
-  const background = createBackgroundWorker(needs, () => inspect());
-  let health: HealthReport | null = null;
+  const report = createHealthReporter(needs, readHealth);
+  const background = createBackgroundWorker(needs, state);
+  let appliedMode: Mode | null = null;
   let skipped: string[] = [];
   let pushToken = '';
 
@@ -42,30 +43,28 @@ export function createCoverage(
     };
   }
 
-  function publish(coverage: CoverageState, {mode}: Duty): void {
+  async function readHealth(): Promise<HealthReport> {
+    await background.filterStartUp();
+    const {steps, channels, alertsWhileClosed} = state.getState();
     const granted = (wanted: PermissionKind): boolean =>
-      coverage.steps.some(
-        ({kind, status}) => kind === wanted && status === 'granted',
-      );
-    const tooSoonToSay =
-      coverage.channels.web === 'interrupted' &&
-      coverage.webFilter === 'stopped' &&
-      background.isFilterStarting();
-    health = tooSoonToSay
-      ? null
-      : {
-          pushToken,
-          permissions: {
-            call: granted('call'),
-            sms: granted('sms'),
-            web: granted('web'),
-            notify: granted('notify'),
-          },
-          channels: coverage.channels,
-          alertsWhileClosed: coverage.alertsWhileClosed,
-          appliedMode: mode,
-          appliedListRevision: lists.state.getState().appliedRevision,
-        };
+      steps.some(({kind, status}) => kind === wanted && status === 'granted');
+    return {
+      pushToken,
+      permissions: {
+        call: granted('call'),
+        sms: granted('sms'),
+        web: granted('web'),
+        notify: granted('notify'),
+      },
+      channels,
+      alertsWhileClosed,
+      appliedMode,
+      appliedListRevision: lists.state.getState().appliedRevision,
+    };
+  }
+
+  function publish(coverage: CoverageState, {mode}: Duty): void {
+    appliedMode = mode;
     if (JSON.stringify(coverage) !== JSON.stringify(state.getState())) {
       state.setState(coverage, true);
     }

@@ -18,11 +18,16 @@ export function createFamilyService(
   needs: Needs<'settings' | 'session'>,
 ): FamilyService {
   const {core, settings} = needs;
-  const {data, lifetime, server} = core;
+  const {data, server} = core;
   const {platform, model} = core.ports.phone;
   const phone = {platform, model};
   const store = createHouseholdStore(needs);
-  const {apply, refresh, start: startSync} = createHouseholdSync(needs, store);
+  const {
+    apply,
+    refresh,
+    retry,
+    start: startSync,
+  } = createHouseholdSync(needs, store);
   const unsharedNumber = createStore<{number: string | null}>(() => ({
     number: null,
   }));
@@ -48,7 +53,7 @@ export function createFamilyService(
       await apply(() => request({displayName, locale, phone}));
     } catch (error) {
       if (isRefusal(error, 'unavailable', 'alreadyInFamily')) {
-        lifetime.run(refresh);
+        retry();
       }
       throw error;
     }
@@ -70,7 +75,7 @@ export function createFamilyService(
     },
     clearUnsharedNumber: () => keepNumber(null),
     refresh,
-    retry: () => lifetime.run(refresh),
+    retry,
 
     create: (name, person) =>
       enrol(person, founder => server.call('createFamily', {name, ...founder})),

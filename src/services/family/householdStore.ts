@@ -79,7 +79,11 @@ export function createHouseholdStore({
     },
     showWaiting(phase) {
       const current = state.getState();
-      if (!current.household && current.phase !== 'noFamily') {
+      if (
+        session.state.getState().account &&
+        !current.household &&
+        current.phase !== 'noFamily'
+      ) {
         state.setState({phase, household: null}, true);
       }
     },

@@ -1,5 +1,6 @@
 import type {Roster} from '@kithbell/contract/roster';
 import {disableNetwork, enableNetwork} from 'firebase/firestore';
+import {keepTrying} from '../core/keepTrying';
 import {keepListening} from '../core/listen';
 import {oneAtATime} from '../core/oneAtATime';
 import type {Needs} from '../Services';
@@ -11,6 +12,8 @@ import {listenToRoster} from './listenToRoster';
 export interface HouseholdSync {
   start(): void;
   refresh(): Promise<void>;
+  /** Refreshes in the background, for as long as that takes. */
+  retry(): void;
   /** Sends a request, and takes in the roster that it answers with. */
   apply(request: () => Promise<Roster | null>): Promise<void>;
 }
@@ -54,7 +57,6 @@ export function createHouseholdSync(
     if (!session.state.getState().account) {
       return;
     }
-    store.showWaiting('loading');
     await nextTick(core);
     try {
       const departure = await unansweredDeparture(core);
@@ -66,6 +68,20 @@ export function createHouseholdSync(
       store.showWaiting('unreachable');
     }
   });
+
+  // Reconnecting and signing in each start this again, so neither is waited for here.
+  const catchUp = keepTrying(lifetime, async () => {
+    if (network.isOnline() && !session.state.getState().signInLost) {
+      await refresh();
+    } else {
+      store.showWaiting('unreachable');
+    }
+  });
+
+  function retry(): void {
+    store.showWaiting('loading');
+    lifetime.run(catchUp);
+  }
 
   function listen(familyId: string, userId: string): () => void {
     return keepListening(lifetime, reopen =>
@@ -82,7 +98,7 @@ export function createHouseholdSync(
           // A removal and an expired token look alike from here, so ask which it is.
           onError() {
             reopen();
-            lifetime.run(refresh);
+            lifetime.run(catchUp);
           },
         },
       ),
@@ -114,8 +130,9 @@ export function createHouseholdSync(
   return {
     apply,
     refresh,
+    retry,
     start() {
-      lifetime.onWake(refresh);
+      lifetime.onWake(catchUp);
       lifetime.onEnd(
         session.state.subscribe(({account, signInLost}, before) => {
           if (
@@ -123,8 +140,7 @@ export function createHouseholdSync(
             !signInLost &&
             (!before.account || before.signInLost)
           ) {
-            store.showWaiting('loading');
-            lifetime.run(refresh);
+            retry();
           }
         }),
       );

@@ -34,7 +34,7 @@ export async function depart(core: Core, departure: Departure): Promise<void> {
   // With the sign-in proved good here, losing it later means that the request went through.
   await withAuth(core, ({currentUser}) =>
     currentUser
-      ? currentUser.getIdToken(true)
+      ? currentUser.reload()
       : Promise.reject(new Refusal('unauthenticated')),
   );
   await note(core, departure);
