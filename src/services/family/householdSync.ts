@@ -5,7 +5,7 @@ import {keepListening} from '../core/listen';
 import {oneAtATime} from '../core/oneAtATime';
 import type {Needs} from '../Services';
 import {forgetDeparture, unansweredDeparture} from '../session/departure';
-import {nextTick} from '../session/nextTick';
+import type {SessionState} from '../session/types';
 import type {HouseholdStore} from './householdStore';
 import {listenToRoster} from './listenToRoster';
 
@@ -57,7 +57,6 @@ export function createHouseholdSync(
     if (!session.state.getState().account) {
       return;
     }
-    await nextTick(core);
     try {
       const departure = await unansweredDeparture(core);
       await apply(() => server.call('getRoster', {}));
@@ -127,23 +126,25 @@ export function createHouseholdSync(
     );
   }
 
+  function onSessionChange(now: SessionState, before: SessionState): void {
+    if (!now.signInLost && (!before.account || before.signInLost)) {
+      retry();
+    }
+    // With no family to protect there is nothing to keep, and Welcome is the way back in.
+    if (now.signInLost && store.state.getState().phase !== 'active') {
+      lifetime.run(async () =>
+        core.wipe((await unansweredDeparture(core)) ?? 'signedOut'),
+      );
+    }
+  }
+
   return {
     apply,
     refresh,
     retry,
     start() {
       lifetime.onWake(catchUp);
-      lifetime.onEnd(
-        session.state.subscribe(({account, signInLost}, before) => {
-          if (
-            account &&
-            !signInLost &&
-            (!before.account || before.signInLost)
-          ) {
-            retry();
-          }
-        }),
-      );
+      lifetime.onEnd(session.state.subscribe(onSessionChange));
       lifetime.onEnd(network.onChange(() => lifetime.run(reconnect)));
       lifetime.after(0, followHousehold);
     },
