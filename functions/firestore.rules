@@ -36,10 +36,12 @@ service cloud.firestore {
 
     match /subscriptions/{familyId} {
       allow get: if inFamily(familyId);
+      allow list: if inFamily(resource.data.familyId);
     }
 
     match /families/{familyId} {
       allow get: if inFamily(familyId);
+      allow list: if inFamily(resource.data.id);
 
       match /members/{memberId} {
         allow read: if inFamily(familyId);
@@ -49,8 +51,8 @@ service cloud.firestore {
         allow read: if inFamily(familyId);
       }
 
-      match /keys/current {
-        allow get: if inFamily(familyId);
+      match /keys/{noticeId} {
+        allow read: if inFamily(familyId);
       }
 
       match /keyLinks/{deviceId} {
@@ -61,8 +63,8 @@ service cloud.firestore {
         allow read: if inFamily(familyId) && isUser(resource.data.userId);
       }
 
-      match /listState/head {
-        allow get: if inFamily(familyId);
+      match /listState/{stateId} {
+        allow read: if inFamily(familyId);
       }
 
       match /alerts/{alertId} {

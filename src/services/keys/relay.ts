@@ -42,16 +42,19 @@ const WITH_SOURCE = {includeMetadataChanges: true};
 export function createRelay({ports, lifetime, identity}: Core): Relay {
   const state = createStore<Relayed>(() => ({}));
 
-  function watch(part: 'grants' | 'links', source: Query): () => void {
+  function watch<Stored>(
+    source: Query,
+    read: (documents: Map<string, Stored>) => Relayed,
+  ): () => void {
     return keepListening(lifetime, onError =>
       onSnapshot(
         source,
         WITH_SOURCE,
         ({docs, metadata}) => {
           if (!metadata.fromCache) {
-            state.setState({
-              [part]: new Map(docs.map(each => [each.id, each.data()])),
-            });
+            state.setState(
+              read(new Map(docs.map(each => [each.id, each.data() as Stored]))),
+            );
           }
         },
         onError,
@@ -61,29 +64,18 @@ export function createRelay({ports, lifetime, identity}: Core): Relay {
 
   function listen(familyId: string, userId: string): () => void {
     const db = ports.backend.firestore();
+    const notice = doc(db, keyPaths.notice(familyId));
+    const ownGrants = query(
+      collection(db, keyPaths.grants(familyId)),
+      where('userId', '==', userId),
+      where('deviceId', '==', identity.deviceId()),
+    );
     const stops = [
-      watch(
-        'grants',
-        query(
-          collection(db, keyPaths.grants(familyId)),
-          where('userId', '==', userId),
-          where('deviceId', '==', identity.deviceId()),
-        ),
-      ),
-      watch('links', collection(db, keyPaths.links(familyId))),
-      keepListening(lifetime, onError =>
-        onSnapshot(
-          doc(db, keyPaths.notice(familyId)),
-          WITH_SOURCE,
-          snapshot => {
-            if (!snapshot.metadata.fromCache) {
-              const notice = snapshot.data() as KeyNotice | undefined;
-              state.setState({notice: notice ?? null});
-            }
-          },
-          onError,
-        ),
-      ),
+      watch<KeyGrant>(ownGrants, grants => ({grants})),
+      watch<Link>(collection(db, keyPaths.links(familyId)), links => ({links})),
+      watch<KeyNotice>(notice.parent, notices => ({
+        notice: notices.get(notice.id) ?? null,
+      })),
     ];
     return () => stops.forEach(stop => stop());
   }
