@@ -69,7 +69,13 @@ export async function startServer(options: ServerOptions = {}) {
     ...options,
   };
   await loadRules(projectUrl);
-  const http = await listen(createDispatcher(handlers, context));
+  const dispatch = createDispatcher(handlers, context);
+  const underWay = new Set<Promise<unknown>>();
+  const http = await listen(call => {
+    const reply = dispatch(call).finally(() => underWay.delete(reply));
+    underWay.add(reply);
+    return reply;
+  });
   const phones = new Set<{settled(): Promise<void>; stop(): Promise<void>}>();
   const settled = () => Promise.all([...phones].map(phone => phone.settled()));
 
@@ -113,6 +119,7 @@ export async function startServer(options: ServerOptions = {}) {
       await Promise.all([...phones].map(phone => phone.stop()));
       http.close();
       http.closeAllConnections();
+      await Promise.all(underWay);
       await context.close();
       await fetch(`${projectUrl}/databases/(default)/documents`, {
         method: 'DELETE',

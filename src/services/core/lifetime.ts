@@ -10,7 +10,7 @@ export interface LifetimeControls extends Lifetime {
 
 export function createLifetime(clock: Clock): LifetimeControls {
   const cleanUps = new Set<() => void>();
-  const wakeWork: Array<() => unknown> = [];
+  const wakeWork = new Set<() => unknown>();
   const running = new Set<Promise<void>>();
   let ended = false;
 
@@ -95,12 +95,15 @@ export function createLifetime(clock: Clock): LifetimeControls {
     run,
     settled,
     follow,
-    onWake: work => wakeWork.push(work),
+    onWake(work) {
+      wakeWork.add(work);
+      return () => wakeWork.delete(work);
+    },
     wake() {
       run(async () => {
         // Services start Firebase a tick late, so that a ringing call is answered first.
         await new Promise<void>(resolve => clock.after(0, resolve));
-        wakeWork.forEach(run);
+        [...wakeWork].forEach(run);
       });
       return settled();
     },

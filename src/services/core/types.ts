@@ -26,8 +26,8 @@ export interface Lifetime {
   /** Returns a function that cancels the timer. */
   after(delayMs: number, work: () => unknown): () => void;
   every(intervalMs: number, work: () => unknown): void;
-  /** Runs on start, on reconnecting, on coming to the front and in background time. */
-  onWake(work: () => unknown): void;
+  /** Runs on start, on reconnecting, on coming to the front and in background time, until cancelled. */
+  onWake(work: () => unknown): () => void;
   /** Runs work that nobody awaits. A refusal is expected and dropped; any other failure is logged. */
   run(work: () => unknown): void;
   /** Resolves when no such work is running. */
