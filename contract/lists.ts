@@ -47,7 +47,7 @@ export interface SealedEntry extends ListAddress {
   personal: boolean;
   ciphertext: string;
   keyVersion: number;
-  /** The admin's phone could not open it, so a phone that holds it should send it again. */
+  /** The admin's phone could not open it, so a phone that can should send it again. */
   stranded: boolean;
   /** A phone that has applied this revision holds the entry. */
   addedRevision: number;

@@ -46,12 +46,11 @@ function roomRefusal(
   return lists.count(list) < LIST_LIMITS[list] ? null : 'listFull';
 }
 
-/** A child's phone may hold the only readable copy of its trusted numbers. */
+/** After a fresh start, the only readable copy may be on another adult's phone or on the child's. */
 function mayRestore(editor: ListEditor, entry: SealedEntry): boolean {
-  return (
-    entry.stranded &&
-    (entry.owner === editor.id || !accessRefusal(editor, entry))
-  );
+  const isEntrusted =
+    entry.list === 'trusted' ? editor.role === 'admin' : editor.mode !== 'kid';
+  return entry.stranded && (isEntrusted || entry.owner === editor.id);
 }
 
 function addEntry(edit: Edit, entry: NewEntry): void {

@@ -9,7 +9,7 @@ export const getListChanges: Handler<'getListChanges'> = async (
   caller,
   {db},
 ) => {
-  const {familyId, memberId} = await requireMember(db, caller);
+  const {familyId, memberId, mode} = await requireMember(db, caller);
   const {docs} = await db
     .collection(listPaths.entries(familyId))
     .where('revision', '>', since)
@@ -17,10 +17,14 @@ export const getListChanges: Handler<'getListChanges'> = async (
     .limit(PAGE_SIZE)
     .get();
   const changes = docs.map(document => document.data() as ListDocument);
+  const isForCaller = (change: ListDocument): boolean =>
+    change.removed ||
+    !change.personal ||
+    change.owner === memberId ||
+    // Its owner may have lost the key, which this phone may still hold.
+    (change.stranded && mode !== 'kid');
   return {
-    changes: changes.filter(
-      change => change.removed || !change.personal || change.owner === memberId,
-    ),
+    changes: changes.filter(isForCaller),
     through: changes.at(-1)?.revision ?? since,
     hasMore: changes.length === PAGE_SIZE,
   };

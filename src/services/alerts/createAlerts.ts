@@ -1,9 +1,9 @@
 import {MAX_NOTE_LENGTH} from '@kithbell/contract/alerts';
 import {Refusal} from '@kithbell/contract/errors';
 import {createStore} from 'zustand/vanilla';
+import {keepTrying} from '../core/keepTrying';
 import {oneAtATime} from '../core/oneAtATime';
 import type {FamilyState} from '../family/types';
-import {keepTrying} from '../lists/keepTrying';
 import type {Needs} from '../Services';
 import {createAlertFeed} from './alertFeed';
 import {createAlertListener, type AlertScope} from './alertListener';
@@ -81,7 +81,7 @@ export function createAlerts(
   function beginListening(): void {
     lifetime.follow(family.state, scopeOf, scope => {
       listening = scope !== null;
-      feed.restartPaging();
+      feed.reset();
       lifetime.run(refresh);
       return scope ? listener.listen(scope) : undefined;
     });
@@ -96,9 +96,6 @@ export function createAlerts(
       ({linked, keyVersion, canSeal}) => [linked, keyVersion, canSeal],
       () => [feed.reopen, sender.lateParts.flush].forEach(lifetime.run),
     );
-    sender.alerts.start();
-    sender.lateParts.start();
-    lifetime.run(sender.alerts.flush);
   }
 
   return {
@@ -107,8 +104,10 @@ export function createAlerts(
       await Promise.all([sender.load(), listener.load(), announcer.load()]);
     },
     start() {
-      lifetime.onEnd(sender.alerts.state.subscribe(publish));
-      lifetime.onEnd(sender.lateParts.state.subscribe(publish));
+      for (const outbox of [sender.alerts, sender.lateParts]) {
+        lifetime.onEnd(outbox.state.subscribe(publish));
+        outbox.start();
+      }
       lifetime.follow(
         family.state,
         ({household}) => household?.members.flatMap(({id, mode}) => [id, mode]),

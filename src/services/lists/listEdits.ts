@@ -84,7 +84,10 @@ export function createListEdits(
         label === entry.label,
     );
 
-  function requireRoom({list, subject, label}: ListEntry): void {
+  function requireRoom({list, owner, subject, label}: ListEntry): void {
+    if (!household().members.some(({id}) => appliesTo({owner}, id))) {
+      throw new Refusal('notFound');
+    }
     if (
       subject.value.length > MAX_SUBJECT_LENGTH ||
       [...label].length > MAX_LABEL_LENGTH

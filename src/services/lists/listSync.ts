@@ -1,9 +1,9 @@
 import {Refusal, type RefusalCode} from '@kithbell/contract/errors';
 import {listPaths, type ListHead} from '@kithbell/contract/lists';
 import {doc, onSnapshot} from 'firebase/firestore';
+import {keepTrying} from '../core/keepTrying';
 import {keepListening} from '../core/listen';
 import type {Needs} from '../Services';
-import {keepTrying} from './keepTrying';
 import {pullChanges} from './pullChanges';
 import {pushChanges} from './pushChanges';
 import type {Replica} from './replica';
@@ -42,7 +42,6 @@ export function createListSync(
   const exchange = keepTrying(lifetime, async () => {
     if (isActive() && keys.state.getState().linked) {
       await push().finally(() => pullChanges(services, replica));
-      await push();
     }
   });
 
@@ -61,10 +60,10 @@ export function createListSync(
     const head = doc(core.ports.backend.firestore(), listPaths.head(familyId));
     return keepListening(lifetime, onError =>
       onSnapshot(
-        head,
-        snapshot => {
-          const revision = (snapshot.data() as ListHead | undefined)?.revision;
-          if ((revision ?? 0) > replica.progress.appliedRevision) {
+        head.parent,
+        ({docs}) => {
+          const latest = docs[0]?.data() as ListHead | undefined;
+          if (latest && latest.revision > replica.progress.appliedRevision) {
             lifetime.run(exchange);
           }
         },

@@ -2,7 +2,8 @@ import type {ListDocument} from '@kithbell/contract/lists';
 import {shallow} from 'zustand/vanilla/shallow';
 import type {Needs} from '../Services';
 import type {Replica} from './replica';
-import {openEntry} from './sealedEntry';
+import {restoreEntries} from './resealEntries';
+import {isPersonal, openEntry} from './sealedEntry';
 import {appliesTo} from './standing';
 import type {ListEntry} from './types';
 
@@ -29,9 +30,9 @@ export async function pullChanges(
       replica.forget(change.id);
       return;
     }
-    // As an unsent entry, a stranded one goes back up under the new key.
-    const revision = change.stranded ? null : change.addedRevision;
-    if (!entry || replica.find(entry.id)?.revision === revision) {
+    const revision = change.addedRevision;
+    const isAnothers = entry && isPersonal(entry) && entry.owner !== me?.id;
+    if (!entry || isAnothers || replica.find(entry.id)?.revision === revision) {
       return;
     }
     replica.put({...entry, revision});
@@ -55,8 +56,14 @@ export async function pullChanges(
     const reached = tooNew ? tooNew.revision - 1 : through;
     const usable = changes.filter(({revision}) => revision <= reached);
     const entries = await Promise.all(usable.map(read));
-    usable.forEach((change, index) => apply(change, entries[index]));
+    await restoreEntries(
+      {core, keys},
+      usable.flatMap((change, index) =>
+        !change.removed && change.stranded ? (entries[index] ?? []) : [],
+      ),
+    );
 
+    usable.forEach((change, index) => apply(change, entries[index]));
     const before = {...progress};
     progress.appliedRevision = reached;
     if (!tooNew && !hasMore) {

@@ -1,5 +1,5 @@
 import type {RefusalCode} from '@kithbell/contract/errors';
-import {ENTRIES_PER_CALL} from '@kithbell/contract/lists';
+import {ENTRIES_PER_CALL, type ListOutcome} from '@kithbell/contract/lists';
 import type {Needs} from '../Services';
 import type {Replica} from './replica';
 import {sealEntry} from './sealedEntry';
@@ -13,11 +13,28 @@ export async function pushChanges(
   // These stay in force here, and are offered again at the next sync.
   const noRoomFor = new Set<string>();
 
-  function turnBack(entryId: string, code: RefusalCode, added: boolean): void {
-    const entry = replica.find(entryId);
-    onRefused(entryId, code);
-    replica.forget(entryId);
-    if (entry && !added) {
+  function settleAddition(id: string, {added, refused}: ListOutcome): void {
+    const [entry, revision, refusal] = [
+      replica.find(id),
+      added[id],
+      refused[id],
+    ];
+    if (refusal && refusal !== 'listFull') {
+      onRefused(id, refusal);
+      replica.forget(id);
+    } else if (revision === undefined) {
+      noRoomFor.add(id);
+    } else if (entry) {
+      replica.put({...entry, revision});
+    }
+  }
+
+  function settleRemoval(id: string, {refused}: ListOutcome): void {
+    const [entry, refusal] = [replica.find(id), refused[id]];
+    replica.forget(id);
+    noRoomFor.clear();
+    if (entry && refusal) {
+      onRefused(id, refusal);
       replica.put(entry);
     }
   }
@@ -37,30 +54,9 @@ export async function pushChanges(
     }
 
     const add = await Promise.all(additions.map(each => sealEntry(keys, each)));
-    const {added, refused} = await core.server.call('changeLists', {
-      add,
-      remove,
-    });
-
-    for (const {id} of additions) {
-      const [entry, revision] = [replica.find(id), added[id]];
-      const refusal = refused[id];
-      if (refusal && refusal !== 'listFull') {
-        turnBack(id, refusal, true);
-      } else if (entry && revision !== undefined) {
-        replica.put({...entry, revision});
-      } else {
-        noRoomFor.add(id);
-      }
-    }
-    for (const id of remove) {
-      const refusal = refused[id];
-      if (refusal) {
-        turnBack(id, refusal, false);
-      } else {
-        replica.forget(id);
-      }
-    }
+    const outcome = await core.server.call('changeLists', {add, remove});
+    additions.forEach(({id}) => settleAddition(id, outcome));
+    remove.forEach(id => settleRemoval(id, outcome));
     core.lifetime.run(replica.save);
   }
 }

@@ -1,9 +1,10 @@
 import type {CallRequest} from '@kithbell/contract/calls';
 import {Refusal} from '@kithbell/contract/errors';
-import type {SealedEntry} from '@kithbell/contract/lists';
+import {ENTRIES_PER_CALL, type SealedEntry} from '@kithbell/contract/lists';
 import type {Needs} from '../Services';
 import type {Replica} from './replica';
 import {openEntry, sealEntry} from './sealedEntry';
+import type {ListEntry} from './types';
 
 type Resealed = CallRequest<'resealLists'>['entries'][number];
 
@@ -31,4 +32,16 @@ export async function resealEntries(
     });
     entries = await Promise.all(outdated.map(reseal));
   } while (entries.length > 0);
+}
+
+/** For a phone that can still read what the admin's could not after starting afresh. */
+export async function restoreEntries(
+  {core, keys}: Needs<'keys'>,
+  stranded: ListEntry[],
+): Promise<void> {
+  for (let from = 0; from < stranded.length; from += ENTRIES_PER_CALL) {
+    const batch = stranded.slice(from, from + ENTRIES_PER_CALL);
+    const add = await Promise.all(batch.map(entry => sealEntry(keys, entry)));
+    await core.server.call('changeLists', {add});
+  }
 }

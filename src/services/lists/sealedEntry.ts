@@ -25,7 +25,7 @@ function contentsOf(entry: Contents): Contents {
 }
 
 /** What a member blocks or marks safe for themselves is nobody else's business. */
-function isPersonal({list, owner, addedBy}: ListEntry): boolean {
+export function isPersonal({list, owner, addedBy}: ListEntry): boolean {
   return (list === 'blocked' || list === 'safe') && owner === addedBy;
 }
 
