@@ -1,5 +1,6 @@
 import {
   ALERT_LIFETIME,
+  alertsPath,
   REPEAT_WINDOW,
   type Alert,
 } from '@kithbell/contract/alerts';
@@ -22,6 +23,10 @@ export const postAlert: Handler<'postAlert'> = async (
   const {familyId, memberId, device} = await requireMember(db, caller);
   const createdAt = context.now() - Math.min(ageMs, ALERT_LIFETIME);
 
+  const countingThis = db
+    .collection(alertsPath(familyId))
+    .where('repeatIds', 'array-contains', id);
+
   const takesRepeat = (alert: Alert): boolean =>
     alert.deviceId === device.id &&
     alert.kind === kind &&
@@ -32,18 +37,23 @@ export const postAlert: Handler<'postAlert'> = async (
   return db.runTransaction(async transaction => {
     const readAlert = (alertId: string): Promise<Alert | undefined> =>
       readDocument<Alert>(db, alertPath(familyId, alertId), transaction);
-    const [posted, earlier, family, memberDocuments] = await Promise.all([
-      readAlert(id),
-      repeatOf === null ? undefined : readAlert(repeatOf),
-      readDocument<Family>(db, familyPaths.family(familyId), transaction),
-      transaction.get(db.collection(familyPaths.members(familyId))),
-    ]);
+    const [posted, counted, earlier, family, memberDocuments] =
+      await Promise.all([
+        readAlert(id),
+        // A retry after a restart may name another alert than the first try did.
+        countingThis.get(),
+        repeatOf === null ? undefined : readAlert(repeatOf),
+        readDocument<Family>(db, familyPaths.family(familyId), transaction),
+        transaction.get(db.collection(familyPaths.members(familyId))),
+      ]);
     const members = memberDocuments.docs.map(each => each.data() as Member);
     if (!family || !members.some(member => member.id === memberId)) {
       throw new Refusal('notMember');
     }
 
-    const holder = earlier?.repeatIds.includes(id) ? earlier : posted;
+    const holder = earlier?.repeatIds.includes(id)
+      ? earlier
+      : (posted ?? (counted.docs[0]?.data() as Alert | undefined));
     if (holder && holder.deviceId !== device.id) {
       throw new Refusal('notAllowed');
     }

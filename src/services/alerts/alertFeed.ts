@@ -15,7 +15,7 @@ export interface AlertFeed {
   loadNewest(): Promise<void>;
   loadOlder(): Promise<void>;
   /** For when this member may read more or fewer alerts than before. */
-  restartPaging(): void;
+  reset(): void;
 }
 
 export function createAlertFeed(
@@ -83,7 +83,9 @@ export function createAlertFeed(
     reopen: () => take([...held.values()].map(({alert}) => alert)),
     loadNewest: () => loadPage(null),
     loadOlder: async () => (next === null ? undefined : loadPage(next ?? null)),
-    restartPaging() {
+    reset() {
+      held.clear();
+      status = 'loading';
       next = undefined;
     },
   };

@@ -1,5 +1,5 @@
 import type {Alert} from '@kithbell/contract/alerts';
-import {isRefusal, Refusal} from '@kithbell/contract/errors';
+import {isRefusal, Refusal, type RefusalCode} from '@kithbell/contract/errors';
 import {createOutbox} from '../core/outbox';
 import type {Outbox} from '../core/types';
 import type {Sealed} from '../keys/types';
@@ -17,6 +17,12 @@ import {sealDetails, sealReply, type Reply} from './sealedParts';
 
 /** For each outbox, which bounds the storage of a phone that stays offline or unlinked. */
 const MAX_WAITING = 1000;
+
+const SEAL_TURNED_BACK: RefusalCode[] = [
+  'notLinked',
+  'conflict',
+  'invalidInput',
+];
 
 export interface AlertSender {
   alerts: Outbox<OutgoingAlert>;
@@ -53,7 +59,7 @@ export function createAlertSender(
     try {
       return await send(await seal());
     } catch (error) {
-      if (isRefusal(error) && !isRefusal(error, 'notLinked', 'conflict')) {
+      if (isRefusal(error) && !isRefusal(error, ...SEAL_TURNED_BACK)) {
         throw error;
       }
       return send(null);
@@ -135,15 +141,19 @@ export function createAlertSender(
       return id;
     },
     async resolve(id, reply) {
+      let wentSealed = false;
       const alert = await withOrWithoutSeal(
         () => reply && sealReply(keys, id, reply),
-        note => server.call('resolveAlert', {id, note}),
+        note => {
+          wentSealed = note !== null;
+          return server.call('resolveAlert', {id, note});
+        },
       );
       if (asksForAnswer(alert)) {
         pushTo([alert.memberId], id);
       }
       await onStored(alert);
-      if (reply && !alert.note) {
+      if (reply && !wentSealed) {
         const {expiresAt} = alert;
         await lateParts.add({alertId: id, details: null, reply, expiresAt});
       }
