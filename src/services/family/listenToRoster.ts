@@ -10,6 +10,8 @@ import {
   doc,
   onSnapshot,
   onSnapshotsInSync,
+  query,
+  where,
   type Firestore,
   type SnapshotMetadata,
 } from 'firebase/firestore';
@@ -32,6 +34,7 @@ export function listenToRoster(
   {familyId, userId}: {familyId: string; userId: string},
   {onRoster, onError}: RosterListener,
 ): () => void {
+  const families = doc(db, familyPaths.family(familyId)).parent;
   const parts: Partial<Roster> = {};
   let changed = false;
 
@@ -74,10 +77,14 @@ export function listenToRoster(
       fail,
     ),
     onSnapshot(
-      doc(db, familyPaths.family(familyId)),
+      query(families, where('id', '==', familyId)),
       WITH_METADATA,
       family =>
-        take('family', family.metadata, family.data() as Family | undefined),
+        take(
+          'family',
+          family.metadata,
+          family.docs[0]?.data() as Family | undefined,
+        ),
       fail,
     ),
     onSnapshot(

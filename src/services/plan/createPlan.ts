@@ -1,6 +1,6 @@
 import {familyPaths} from '@kithbell/contract/family';
 import type {Subscription} from '@kithbell/contract/vocabulary';
-import {doc, onSnapshot} from 'firebase/firestore';
+import {doc, onSnapshot, query, where} from 'firebase/firestore';
 import {createStore} from 'zustand/vanilla';
 import {isNumber, nullOr, oneOf, shapeOf} from '../core/guards';
 import {keepListening} from '../core/listen';
@@ -34,13 +34,15 @@ export function createPlan(needs: Needs<'family'>): Plan {
   }
 
   function listen(familyId: string): () => void {
+    const db = ports.backend.firestore();
+    const subscriptions = doc(db, familyPaths.subscription(familyId)).parent;
     return keepListening(lifetime, onError =>
       onSnapshot(
-        doc(ports.backend.firestore(), familyPaths.subscription(familyId)),
+        query(subscriptions, where('familyId', '==', familyId)),
         {includeMetadataChanges: true},
         stored => {
           if (!stored.metadata.fromCache) {
-            show(stored.data() as Subscription | undefined);
+            show(stored.docs[0]?.data() as Subscription | undefined);
             lifetime.run(() =>
               data.write({[KEY]: state.getState().subscription}),
             );
