@@ -21,6 +21,8 @@ export type TextEvent = {
   regions: string[];
   parts: string[];
   fromNotification: boolean;
+  /** The numbers on the sender's contact card, when `from` is a name. */
+  contactNumbers: string[];
 };
 
 export type HostEvent = {eventId: number; host: string};
