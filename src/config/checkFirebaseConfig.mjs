@@ -1,3 +1,4 @@
+/* eslint-env es2022, node */
 // Release builds run this first, so that no app ships without its server.
 import {readFileSync} from 'node:fs';
 import {readFirebaseConfig} from './firebaseConfig.ts';

@@ -7,7 +7,6 @@ import {
 
 // The package's typings describe only its browser build.
 declare module 'firebase/auth' {
-  // eslint-disable-next-line @typescript-eslint/no-shadow
   export function getReactNativePersistence(
     storage: ReactNativeAsyncStorage,
   ): Persistence;

@@ -13,7 +13,10 @@
     <uses-permission android:name="android.permission.REQUEST_IGNORE_BATTERY_OPTIMIZATIONS" />
     <uses-permission android:name="android.permission.WAKE_LOCK" />
 
-    <!-- notifee asks for this to schedule notifications, which Kithbell never does. -->
+    <!-- notifee asks for these for features that Kithbell does not use. -->
+    <uses-permission
+        android:name="android.permission.USE_FULL_SCREEN_INTENT"
+        tools:node="remove" />
     <uses-permission
         android:name="android.permission.SCHEDULE_EXACT_ALARM"
         tools:node="remove" />
@@ -123,7 +126,7 @@
             android:foregroundServiceType="specialUse">
             <property
                 android:name="android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE"
-                android:value="Receives a relative's scam alerts and protection settings as they happen" />
+                android:value="Receives scam alerts and protection settings from family members as they happen" />
         </service>
 
         <service
