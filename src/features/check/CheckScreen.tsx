@@ -1,7 +1,7 @@
 import {useEffect, useRef, type ReactElement} from 'react';
 import {useNavigation, type NavigationProp} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, View, type ScrollView} from 'react-native';
+import {Keyboard, type ScrollView} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useParams, type TabParams} from '../../navigation/routes';
 import {
@@ -10,6 +10,7 @@ import {
   Button,
   IconButton,
   Screen,
+  Stack,
   TextField,
   useToast,
 } from '../../shared/components';
@@ -59,6 +60,11 @@ export function CheckScreen(): ReactElement {
     }
   }
 
+  function clear(): void {
+    setText('');
+    scroll.current?.scrollTo({y: 0, animated: false});
+  }
+
   function reveal(eventId: string, top: number): void {
     if (scrolledTo.current !== eventId) {
       scrolledTo.current = eventId;
@@ -67,19 +73,7 @@ export function CheckScreen(): ReactElement {
   }
 
   return (
-    <Screen
-      title={t('check.title')}
-      scrollRef={scroll}
-      action={
-        text !== '' && (
-          <IconButton
-            icon="close"
-            tone="neutral"
-            label={t('check.clear')}
-            onPress={() => setText('')}
-          />
-        )
-      }>
+    <Screen title={t('check.title')} scrollRef={scroll}>
       <TextField
         multiline
         label={t('check.label')}
@@ -90,6 +84,11 @@ export function CheckScreen(): ReactElement {
         value={text}
         error={error}
         onChangeText={setText}
+        trailing={
+          text !== '' && (
+            <IconButton icon="close" label={t('check.clear')} onPress={clear} />
+          )
+        }
       />
       <ActionRow>
         <ActionButton icon="paste" label={t('check.paste')} action={paste} />
@@ -101,11 +100,12 @@ export function CheckScreen(): ReactElement {
         />
       </ActionRow>
       {event ? (
-        <View
+        <Stack
           key={event.id}
           onLayout={({nativeEvent}) => reveal(event.id, nativeEvent.layout.y)}>
           <VerdictReport event={event} />
-        </View>
+          <Button variant="quiet" label={t('check.another')} onPress={clear} />
+        </Stack>
       ) : (
         <CheckIntro />
       )}

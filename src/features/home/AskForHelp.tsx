@@ -48,11 +48,7 @@ export function AskForHelp(): ReactElement {
   );
   return (
     <Stack>
-      <Touchable
-        aria-label={t('home.kid.ask')}
-        aria-busy={ask.busy}
-        onPress={ask.run}
-        style={styles.button}>
+      <Touchable aria-busy={ask.busy} onPress={ask.run} style={styles.button}>
         <Icon name="bell" color="onAccent" size={64} />
         <Text variant="display" color="onAccent" center>
           {t('home.kid.ask')}

@@ -34,6 +34,7 @@ export function KidHome(): ReactElement {
       <Notice
         testID="kid-banner"
         icon="child"
+        tone="neutral"
         title={t('home.kid.setBy', {name: nameOf(me.modeSetBy)})}
         message={t(limitsCalls ? 'home.kid.limited' : 'home.kid.notLimited')}
       />

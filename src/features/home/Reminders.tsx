@@ -4,6 +4,7 @@ import {useStore} from 'zustand';
 import {useAppNavigation} from '../../navigation/routes';
 import {Notice, Row} from '../../shared/components';
 import {useDates, useHousehold, useServices} from '../../shared/hooks';
+import {useNeedsLinking} from '../../shared/hooks/useNeedsLinking';
 
 /** Whatever keeps this phone from working fully with its family. */
 export function Reminders(): ReactElement {
@@ -13,7 +14,8 @@ export function Reminders(): ReactElement {
   const {navigate} = useAppNavigation();
   const dates = useDates();
   const {account, signInLost} = useStore(session.state);
-  const {linked, linkableDeviceIds} = useStore(keys.state);
+  const {linkableDeviceIds} = useStore(keys.state);
+  const needsLinking = useNeedsLinking();
   const {lapsed} = useStore(plan.state);
   const {emergencyUntil} = useStore(protection.state);
   const waiting = devices.filter(({id}) => linkableDeviceIds.includes(id));
@@ -37,7 +39,7 @@ export function Reminders(): ReactElement {
           onPress={() => navigate(account?.email ? 'SignIn' : 'Settings')}
         />
       )}
-      {!linked && (
+      {needsLinking && (
         <Row
           icon="link"
           tone="warning"

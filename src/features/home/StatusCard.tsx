@@ -1,8 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../navigation/routes';
-import {Button, Card, IconTile, Stack, Text} from '../../shared/components';
-import {useLargeText} from '../../shared/theme';
+import {Button, Card, CardHeading, Text} from '../../shared/components';
 import type {Look} from '../../shared/verdict/looks';
 import type {ProtectionSummary} from './protectionSummary';
 
@@ -23,16 +22,14 @@ export function StatusCard({
 }): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const largeText = useLargeText();
   const {icon, tone} = LOOKS[summary];
   return (
     <Card tone={tone} testID="protection-status">
-      <Stack row={!largeText}>
-        <IconTile name={icon} tone={tone} solid />
+      <CardHeading icon={icon} tone={tone}>
         <Text variant="figure" role="heading" aria-level={2}>
           {t(`home.status.${summary}.title`)}
         </Text>
-      </Stack>
+      </CardHeading>
       <Text>{t(`home.status.${summary}.message`)}</Text>
       {tone === 'warning' && (
         <Button

@@ -26,11 +26,10 @@ export function TodayCounts(): ReactElement {
       <Stack row={!largeText} gap="sm" style={styles.tiles}>
         {COUNTS.map(([channel, name]) => {
           const known = channels[channel].observed && status === 'ready';
-          const label = t(`home.today.${name}`);
           return (
             <Card
               key={name}
-              aria-label={`${label}: ${known ? today[name] : t('home.today.notKnown')}`}
+              testID={`count-${channel}`}
               style={!largeText && styles.tile}
               onPress={() => navigation.navigate('Activity', {channel})}>
               <Text
@@ -39,7 +38,7 @@ export function TodayCounts(): ReactElement {
                 {known ? today[name] : '–'}
               </Text>
               <Text variant="caption" center={!largeText}>
-                {label}
+                {t(`home.today.${name}`)}
               </Text>
             </Card>
           );

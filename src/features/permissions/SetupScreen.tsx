@@ -8,13 +8,13 @@ import {
   ActionButton,
   Appear,
   Card,
-  IconTile,
+  CardHeading,
   Screen,
   Segments,
-  Stack,
   Text,
 } from '../../shared/components';
-import {useAnnouncement, useHousehold, useServices} from '../../shared/hooks';
+import {useAnnouncement, useServices} from '../../shared/hooks';
+import {useNeedsLinking} from '../../shared/hooks/useNeedsLinking';
 import {Consent} from './Consent';
 import {PERMISSION_ICON} from './permissionLooks';
 import {PhoneLimits} from './PhoneLimits';
@@ -22,14 +22,13 @@ import {StepList} from './StepList';
 
 /** A phone that has just joined links first, while the person who invited it is at hand. */
 function useLinkingFirst(): void {
-  const {keys} = useServices();
   const navigation = useAppNavigation();
-  const joined = useHousehold().devices.length > 1;
+  const [needsLinking] = useState(useNeedsLinking());
   useEffect(() => {
-    if (joined && !keys.state.getState().linked) {
+    if (needsLinking) {
       navigation.navigate('LinkPhone');
     }
-  }, [joined, keys, navigation]);
+  }, [needsLinking, navigation]);
 }
 
 export function SetupScreen(): ReactElement {
@@ -68,20 +67,17 @@ export function SetupScreen(): ReactElement {
         <Appear key={next}>
           <Card testID="consent">
             <Segments filled={place + 1} total={steps.length} />
-            <Stack row>
-              <IconTile name={PERMISSION_ICON[next]} solid />
-              <Stack grow gap="xs">
-                <Text variant="label">
-                  {t('coverage.stepCount', {
-                    step: place + 1,
-                    steps: steps.length,
-                  })}
-                </Text>
-                <Text variant="figure" role="heading" aria-level={2}>
-                  {t(`coverage.step.${next}.title`)}
-                </Text>
-              </Stack>
-            </Stack>
+            <CardHeading icon={PERMISSION_ICON[next]}>
+              <Text variant="label">
+                {t('coverage.stepCount', {
+                  step: place + 1,
+                  steps: steps.length,
+                })}
+              </Text>
+              <Text variant="figure" role="heading" aria-level={2}>
+                {t(`coverage.step.${next}.title`)}
+              </Text>
+            </CardHeading>
             <Consent kind={next} onAnswered={() => moveOnFrom(next)} />
           </Card>
         </Appear>

@@ -3,11 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {
   Card,
-  IconTile,
+  CardHeading,
   Notice,
   Screen,
   Section,
-  Stack,
   Text,
 } from '../../shared/components';
 import {useDates, useHousehold, useServices} from '../../shared/hooks';
@@ -31,13 +30,10 @@ export function PlanScreen(): ReactElement {
         />
       )}
       <Card testID="current-plan">
-        <Stack row>
-          <IconTile name={premium ? 'star' : 'shield'} solid={premium} />
-          <Stack grow gap="xs">
-            <Text variant="label">{t('plan.current')}</Text>
-            <Text variant="figure">{t(`plan.name.${family.planId}`)}</Text>
-          </Stack>
-        </Stack>
+        <CardHeading icon={premium ? 'star' : 'shield'}>
+          <Text variant="label">{t('plan.current')}</Text>
+          <Text variant="figure">{t(`plan.name.${family.planId}`)}</Text>
+        </CardHeading>
         <Text>{t(`plan.summary.${family.planId}`)}</Text>
         <DeviceMeter used={devices.length} limit={family.deviceLimit} />
         {premium && subscription.renewsAt !== null && (

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {space} from '../theme';
 import {ScreenFrame, type ScreenFrameProps} from './ScreenFrame';
 import {Stack} from './Stack';
+import {useScrolled} from './useScrolled';
 
 interface Props<Item>
   extends
@@ -36,15 +37,18 @@ export function ListScreen<Item>({
   empty,
   ...list
 }: Props<Item>): ReactElement {
+  const [scrolled, onScroll] = useScrolled();
   return (
     <ScreenFrame
       title={title}
       leading={leading}
       action={action}
-      footer={footer}>
+      footer={footer}
+      scrolled={scrolled}>
       <FlashList
         {...list}
         data={items}
+        onScroll={onScroll}
         keyExtractor={keyOf}
         renderItem={({item}) => (
           <View style={styles.item}>{renderItem(item)}</View>

@@ -2,6 +2,7 @@ import type {ReactElement, Ref} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {space} from '../theme';
 import {ScreenFrame, type ScreenFrameProps} from './ScreenFrame';
+import {useScrolled} from './useScrolled';
 
 interface Props extends ScreenFrameProps {
   scrollRef?: Ref<ScrollView>;
@@ -9,11 +10,14 @@ interface Props extends ScreenFrameProps {
 
 /** A scrolling screen whose children stand 16 points apart. */
 export function Screen({children, scrollRef, ...frame}: Props): ReactElement {
+  const [scrolled, onScroll] = useScrolled();
   return (
-    <ScreenFrame {...frame}>
+    <ScreenFrame {...frame} scrolled={scrolled}>
       <ScrollView
         ref={scrollRef}
         tabIndex={0}
+        onScroll={onScroll}
+        scrollEventThrottle={100}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>
         {children}

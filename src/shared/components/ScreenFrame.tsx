@@ -31,7 +31,8 @@ export function ScreenFrame({
   action,
   footer,
   children,
-}: ScreenFrameProps): ReactElement {
+  scrolled,
+}: ScreenFrameProps & {scrolled: boolean}): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -49,7 +50,7 @@ export function ScreenFrame({
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <View role="main" style={[styles.column, safeArea]}>
         <SaveWarning />
-        <View style={styles.header}>
+        <View style={[styles.header, scrolled && styles.edged]}>
           {inTabs || isFirst ? (
             leading
           ) : (
@@ -87,8 +88,11 @@ const useStyles = makeStyles(colors => ({
     gap: space.md,
     minHeight: TOUCH_TARGET + space.lg,
     paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
+    paddingVertical: space.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.page,
   },
+  edged: {borderBottomColor: colors.border},
   back: {marginHorizontal: -space.md},
   title: {flex: 1},
   footer: {

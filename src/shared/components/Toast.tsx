@@ -16,6 +16,7 @@ import {
   radius,
   space,
   TOUCH_TARGET,
+  useLargeText,
 } from '../theme';
 import {Appear} from './Appear';
 import {Text} from './Text';
@@ -32,7 +33,7 @@ type ShowToast = (toast: ToastMessage) => void;
 const BRIEF_MS = 4000;
 const LONG_MS = 10_000;
 /** Keeps the toast above a tab bar or a screen's footer. */
-const BOTTOM_CLEARANCE = 88;
+const CLEARANCE = {usual: 88, largeText: 152};
 
 const ToastContext = createContext<ShowToast | null>(null);
 
@@ -44,6 +45,7 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const clearance = CLEARANCE[useLargeText() ? 'largeText' : 'usual'];
   const [toast, setToast] = useState<ToastMessage | null>(null);
   useAnnouncement(toast?.message);
   useEffect(() => {
@@ -65,7 +67,7 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
       {children}
       <View
         role="status"
-        style={[styles.dock, {bottom: insets.bottom + BOTTOM_CLEARANCE}]}>
+        style={[styles.dock, {bottom: insets.bottom + clearance}]}>
         {toast && (
           <Appear key={toast.message} style={styles.slot}>
             <View style={[styles.toast, toast.failed && styles.failed]}>

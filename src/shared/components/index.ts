@@ -5,6 +5,7 @@ export {Avatar} from './Avatar';
 export {Badge, type BadgeProps} from './Badge';
 export {Button, type ButtonProps} from './Button';
 export {Card} from './Card';
+export {CardHeading} from './CardHeading';
 export {ChoiceRow} from './ChoiceRow';
 export {ConfirmProvider, useConfirm} from './Confirm';
 export type {IconName} from './glyphs';

@@ -22,9 +22,13 @@ export function StandingNotes({
           )}
         </Point>
       )}
-      {safeMarks.length > 0 && blocks.length === 0 && (
+      {safeMarks.length > 0 && (
         <Point icon="shieldCheck" color="accent">
-          {t('check.standing.markedSafe')}
+          {t(
+            blocks.length > 0
+              ? 'check.standing.blockWins'
+              : 'check.standing.markedSafe',
+          )}
         </Point>
       )}
       {report &&

@@ -2,16 +2,12 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatSubject} from '../../domain/subjects';
 import type {CheckEvent, Subject} from '../../domain/types';
-import {
-  ActionButton,
-  ActionRow,
-  Point,
-  Stack,
-  Text,
-  useConfirm,
-} from '../components';
+import {warns} from '../../domain/verdicts';
+import {ActionButton, ActionRow, Point, Stack, Text} from '../components';
 import {useRegion, useServices} from '../hooks';
+import {BlockButton} from './BlockButton';
 import {StandingNotes} from './StandingNotes';
+import {useConfirmTrust} from './useConfirmTrust';
 import {useRemoveEntries} from './useRemoveEntries';
 import {useStanding} from './useStanding';
 
@@ -25,42 +21,26 @@ interface Props {
 export function SubjectActions({event, target, past}: Props): ReactElement {
   const {t} = useTranslation();
   const {lists, reports, protection} = useServices();
-  const confirm = useConfirm();
+  const confirmTrust = useConfirmTrust();
   const removeEntries = useRemoveEntries();
   const standing = useStanding(target);
   const subject = formatSubject(target, useRegion());
   const {blocks, safeMarks, report} = standing;
-  const {verdict, parts} = event.result;
-  const warned = verdict === 'scam' || verdict === 'suspicious';
+  const {parts} = event.result;
+  const warned = warns(event.result);
+  const sender = parts.find(
+    ({role, reportable, verdict}) =>
+      role === 'sender' && reportable && verdict !== 'safe',
+  )?.subject;
   const reported = report !== undefined && report.status !== 'refused';
   const flagged = event.userOverride === 'flagged';
 
   async function onceSure(trust: () => Promise<void>): Promise<void> {
-    const question = {
-      title: t('check.sure.title'),
-      message: t('check.sure.message', {subject}),
-      confirmLabel: t('check.sure.confirm'),
-      destructive: true,
-    };
-    if (!warned || (await confirm(question))) {
+    if (!warned || (await confirmTrust(target))) {
       await trust();
     }
   }
 
-  const blockButton =
-    blocks.length > 0 ? (
-      <ActionButton
-        icon="undo"
-        label={t('check.unblock')}
-        action={() => removeEntries(blocks)}
-      />
-    ) : (
-      <ActionButton
-        icon="block"
-        label={t('check.block')}
-        action={() => lists.block(target)}
-      />
-    );
   const trustButton = past ? (
     warned && (
       <ActionButton
@@ -83,7 +63,7 @@ export function SubjectActions({event, target, past}: Props): ReactElement {
         <Text variant="caption">{t('check.actsOn', {subject})}</Text>
       )}
       <ActionRow>
-        {blockButton}
+        <BlockButton subject={target} />
         {past && !flagged && (
           <ActionButton
             icon="flag"
@@ -123,6 +103,9 @@ export function SubjectActions({event, target, past}: Props): ReactElement {
           </Point>
         )}
       </Stack>
+      {warned && sender && sender.value !== target.value && (
+        <BlockButton subject={sender} isSender />
+      )}
     </Stack>
   );
 }

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {CheckEvent} from '../../domain/types';
-import {Badge, IconTile, Point, Stack, Text} from '../components';
+import {Badge, CardHeading, Point, Stack, Text} from '../components';
 import {useDates, useRegion} from '../hooks';
 import {
   describeEventSubject,
@@ -30,15 +30,12 @@ export function VerdictCard({event}: {event: CheckEvent}): ReactElement {
   return (
     <View testID="verdict" style={[styles.card, {borderColor: colors[tone]}]}>
       <Stack style={[styles.block, {backgroundColor: colors[`${tone}Tint`]}]}>
-        <Stack row>
-          <IconTile name={icon} tone={tone} solid />
-          <View style={styles.titles}>
-            <Text variant="figure" role="heading" aria-level={2} color={tone}>
-              {describeVerdict(t, result.verdict)}
-            </Text>
-            <Text variant="tag">{describeEventSubject(t, event, region)}</Text>
-          </View>
-        </Stack>
+        <CardHeading icon={icon} tone={tone}>
+          <Text variant="figure" role="heading" aria-level={2} color={tone}>
+            {describeVerdict(t, result.verdict)}
+          </Text>
+          <Text variant="tag">{describeEventSubject(t, event, region)}</Text>
+        </CardHeading>
         <Stack gap="xs">
           <Text variant="heading">{describeHeadline(t, result)}</Text>
           <Text color="heading">{describeNextStep(t, result)}</Text>
@@ -69,5 +66,4 @@ const useStyles = makeStyles(colors => ({
     backgroundColor: colors.card,
   },
   block: {padding: space.lg},
-  titles: {flex: 1},
 }));

@@ -4,6 +4,7 @@ import {formatSubject} from '../../domain/subjects';
 import type {ListEntry} from '../../services/lists/types';
 import {useToast} from '../components';
 import {useAction, useRegion, useServices} from '../hooks';
+import {useConfirmTrust} from './useConfirmTrust';
 
 type Undo = () => Promise<void>;
 
@@ -15,12 +16,15 @@ export function useRemoveEntries(): (
   const {lists} = useServices();
   const toast = useToast();
   const region = useRegion();
+  const confirmTrust = useConfirmTrust();
   const restore = useAction((undos: Undo[]) =>
     Promise.all(undos.map(undo => undo())),
   );
   return async entries => {
     const [first] = entries;
-    if (!first) {
+    // Lifting an automatic block also marks its subject safe.
+    const trusts = entries.some(({source}) => source === 'auto');
+    if (!first || (trusts && !(await confirmTrust(first.subject)))) {
       return;
     }
     const undos = await Promise.all(entries.map(({id}) => lists.remove(id)));
