@@ -1,7 +1,7 @@
 import type {Channel, Mode, Platform} from '@kithbell/contract/vocabulary';
 import {CAPABILITIES} from './capabilities';
 import {codesWhere, type Evidence} from './judgeSubject';
-import {readingsOf, type Sender} from './senders';
+import {identitiesOf, type Sender} from './senders';
 import type {Action, CheckResult, ReasonCode} from './types';
 import {warns} from './verdicts';
 
@@ -32,10 +32,9 @@ export function mayReachChild(
   sender: Sender | null,
   {standing}: Pick<Evidence, 'standing'>,
 ): boolean {
-  const numbers =
-    sender?.is === 'named' ? sender.contactNumbers : readingsOf(sender);
   return (
-    sender?.is === 'emergency' || numbers.some(each => standing(each).trusted)
+    sender?.is === 'emergency' ||
+    identitiesOf(sender).some(each => standing(each).trusted)
   );
 }
 

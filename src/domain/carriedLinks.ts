@@ -1,5 +1,5 @@
 import {isRealEnding} from './hosts';
-import {linkAt, type Link} from './links';
+import {MAX_HOST_LENGTH, linkAt, type Link} from './links';
 import {unique, uniqueBy} from './unique';
 
 /** Past this depth the remaining layers come off at once, which keeps the work linear. */
@@ -10,7 +10,6 @@ const BEFORE_SCHEME = /(?=https?:[/\\])/i;
 const SCHEMELESS_VALUE = /^([^=]*)=(\/\/)?([^\s/@=:]+\.([^\s/@=:.]+))(\/.*)?$/;
 const FORWARDING_NAME =
   /^(?:u|r|to|go|goto|out|next|link|target|continue)$|url|uri|redir|dest|return/i;
-const MAX_HOST_LENGTH = 253;
 
 function decodeLayer(text: string): string {
   return text.replace(/(?:%[\da-f]{2})+/gi, escapes => {

@@ -32,6 +32,8 @@ const PORT_AND_PATH = /\.?(?::\d{1,5})?(?:\/|\?(?=[\w-]+=))[^ <>"。、」]*/y;
 /** Scripts that are written without spaces run straight into a link. */
 const SCRIPT_CHANGE =
   /[\u0e00-\u0eff\u3040-\u9fff\uac00-\ud7af][。.]?(?=[a-z\d]+[.-])/gi;
+/** They part words, where a hyphen joins them. */
+const LONG_DASHES = /[\u2012-\u2015]/g;
 const HOST_BEFORE_BREAK = /^([\w-]+\.[\w.-]+)[,;!)\]>"']/;
 
 function takeHost(host: string, scheme: string | null, finds: Finds): boolean {
@@ -102,7 +104,7 @@ function takeLinks(word: string, finds: Finds): string {
   return takeBare(
     isAscii(rest)
       ? rest
-      : plainForms(rest)
+      : plainForms(rest.replace(LONG_DASHES, ' '))
           .replace(/\S+/g, piece => takeWithScheme(piece, finds))
           .replace(SCRIPT_CHANGE, '$& '),
     finds,

@@ -1,5 +1,5 @@
 import {digitsOf} from './characters';
-import {validNumber} from './numbers';
+import {lacksLeadingZero, validNumber} from './numbers';
 import {unique} from './unique';
 
 const MIN_DIGITS = 7;
@@ -11,6 +11,7 @@ const CONTEXT_LENGTH = 40;
 const DIGIT_RUN = /(?:\(?\+ ?)?\(?\d(?:[ \t()./·•_-]{0,3}\d)*/g;
 const DATE_OR_AMOUNT =
   /^(?:\d{1,2}([./-])\d{1,2}\1(?:\d\d){1,2}|(?:19|20)\d\d([./-])\d\d?\2\d\d?|\d+\.\d\d)(?: |$)/;
+const TWO_NUMBERS = /\(\d.*\(|\d{7}.*\s.*\d{7}/;
 const NAMED_AS_REFERENCE =
   /(?:^|[^a-z])(?:order|tracking|parcel|package|shipment|invoice|receipt|ref|reference|confirmation|booking|ticket|case|claim|policy|account|acct|a\/c|card|txn|transaction|id|code|passcode|pin|otp|pedido|orden|factura|referencia|cuenta|c[oó]digo|clave|gu[ií]a|folio)(?:[ .:#-]+(?:number|num|no|id|is|n[uú]mero|es))*(?:\.? ?[:#-]* ?|: #)$/i;
 const ENDS_SENTENCE = /[a-z]{4}\. $/i;
@@ -35,7 +36,8 @@ function numberIn(written: string, region: string): string | null {
   if (
     digits.length < MIN_DIGITS ||
     digits.length > MAX_DIGITS ||
-    DATE_OR_AMOUNT.test(written)
+    DATE_OR_AMOUNT.test(written) ||
+    TWO_NUMBERS.test(written)
   ) {
     return null;
   }
@@ -43,12 +45,7 @@ function numberIn(written: string, region: string): string | null {
     written.includes('+') ? `+${digits}` : digits,
     region,
   );
-  // Where numbers are written with a leading 0, digits without one are a code. India leaves it off.
-  const lacksLeadingZero =
-    valid?.nationalNumber === digits &&
-    !['1', '91'].includes(valid.countryCallingCode) &&
-    digitsOf(valid.formatNational()) === `0${digits}`;
-  return valid && !lacksLeadingZero ? valid.number : null;
+  return valid && !lacksLeadingZero(valid, digits) ? valid.number : null;
 }
 
 /** A run of digit groups can hold several numbers, or one beside a time or a count. */

@@ -1,6 +1,5 @@
 import {parse} from 'tldts';
-import {URL as WebAddress} from 'whatwg-url-minimum';
-import {isAscii} from './characters';
+import {plainForms} from './characters';
 import {letsSubdomains} from './sharedHosts';
 
 const PARSED_HOST = {extractHostname: false, validateHostname: false};
@@ -27,12 +26,10 @@ export function domainOf(host: string): string {
 
 /** Whether a label, in any case or script, is a top-level domain. */
 export function isRealEnding(label: string): boolean {
-  const host = isAscii(label)
-    ? `a.${label.toLowerCase()}`
-    : WebAddress.parse(`https://a.${label}`)?.hostname;
+  const ending = plainForms(label).toLowerCase();
   return (
-    RESERVED_ENDINGS.includes(label.toLowerCase()) ||
-    (host !== undefined && parse(host, PARSED_HOST).isIcann === true)
+    RESERVED_ENDINGS.includes(ending) ||
+    parse(`a.${ending}`, PARSED_HOST).isIcann === true
   );
 }
 

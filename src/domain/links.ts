@@ -17,7 +17,10 @@ export interface Link extends LinkToScore {
 export const CLOSING_MARKS = '.,;:!?)}>"\'*’”»…。';
 const OPENING_MARKS = /^[\0- ({<"'*‘“«]+/;
 
+export const MAX_HOST_LENGTH = 253;
+
 const WEB_SCHEME = /^https?:/i;
+const HOST_PART = /^https?:[/\\]*(?:[^/\\?#]*@)?([^/\\?#]*)/i;
 /** A colon after a dotted name, or before a port, starts no scheme. */
 const OTHER_SCHEME = /^[a-z][a-z\d+-]*:(?!\d{1,5}(?:[/?#]|$))|^[\w.+-]+:\/\//i;
 const EMAIL = /^[^\s/\\?#@]+@[^\s/\\?#@.]+\.[^\s/\\?#@]+$/;
@@ -36,9 +39,17 @@ export function isEmail(text: string): boolean {
   return EMAIL.test(text);
 }
 
+/** No such name can exist, and encoding one takes quadratic time. */
+function hasOverlongName(address: string): boolean {
+  const name = HOST_PART.exec(address)?.[1] ?? '';
+  return (
+    withoutInvisibles(name).replace(/[\0-~]+/g, '').length > MAX_HOST_LENGTH
+  );
+}
+
 /** Reads a whole http or https address as a browser does. */
 export function linkAt(address: string): Link | null {
-  const url = WebAddress.parse(address);
+  const url = hasOverlongName(address) ? null : WebAddress.parse(address);
   const host = trimEnd(url?.hostname ?? '', '.');
   if (!url || host === '' || !WEB_SCHEME.test(url.protocol)) {
     return null;

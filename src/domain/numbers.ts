@@ -66,6 +66,18 @@ export function validNumber(
     : null;
 }
 
+/** Where numbers are written with a leading 0, digits without one are likelier a code. India leaves it off. */
+export function lacksLeadingZero(
+  number: PhoneNumber,
+  dialled: string,
+): boolean {
+  return (
+    number.nationalNumber === dialled &&
+    !['1', '91'].includes(number.countryCallingCode) &&
+    digitsOf(number.formatNational()) === `0${dialled}`
+  );
+}
+
 function lacksAreaCode(dialled: string, region: string): boolean {
   return (
     /^[1-9]/.test(dialled) &&

@@ -1,6 +1,6 @@
 import {digitsOf, plainForms} from './characters';
 import {isEmergency} from './emergency';
-import {dialledForm, validNumber} from './numbers';
+import {dialledForm, lacksLeadingZero, validNumber} from './numbers';
 import {numberSubject} from './subjects';
 import type {Subject} from './types';
 import {unique} from './unique';
@@ -36,11 +36,11 @@ function dialledSender(dialled: string, regions: readonly string[]): Sender {
   if (regions.some(region => isEmergency(subject, region))) {
     return {is: 'emergency', subject};
   }
-  // A few countries have numbers so short that a short code would pass for one.
   const readings = unique(
-    (isShort && dialled === digits ? [] : regions).flatMap(
-      region => validNumber(dialled, region)?.number ?? [],
-    ),
+    regions
+      .flatMap(region => validNumber(dialled, region) ?? [])
+      .filter(number => !(isShort && lacksLeadingZero(number, dialled)))
+      .map(({number}) => number),
   ).map(numberSubject);
   return readings.length > 1
     ? {is: 'ambiguous', subject, readings}
@@ -91,4 +91,13 @@ export function readingsOf(sender: Sender | null): Subject[] {
     return sender.readings;
   }
   return sender?.is === 'identified' ? [sender.subject] : [];
+}
+
+/** Whom the sender may be. Empty for a hidden caller and for a bare name. */
+export function identitiesOf(sender: Sender | null): Subject[] {
+  return sender?.is === 'named' ? sender.contactNumbers : readingsOf(sender);
+}
+
+export function isBareName(sender: Sender): boolean {
+  return sender.is === 'named' && sender.contactNumbers.length === 0;
 }

@@ -1,4 +1,4 @@
-import {trimEnd} from './characters';
+import {isAscii, trimEnd} from './characters';
 import {hasLongSuffix, isAddress, isRealEnding} from './hosts';
 
 /** What dotted words in a text may stand for. */
@@ -70,7 +70,8 @@ function readsAsProse(labels: readonly string[]): boolean {
     return true;
   }
   return (
-    (startsSentence(labels) || EVERYDAY_WORDS.has(ending.toLowerCase())) &&
+    (startsSentence(labels) ||
+      (labels.length === 2 && EVERYDAY_WORDS.has(ending.toLowerCase()))) &&
     !MADE_UP_NAME.test(name.toLowerCase()) &&
     !hasLongSuffix(labels.join('.').toLowerCase())
   );
@@ -97,7 +98,14 @@ export function readHost(written: string, hasScheme: boolean): HostReadings {
     return {likely: shorter.join('.'), possible: whole};
   }
   const isProse = readsAsProse(labels) || /[^\0-~]。[^\0-~]+$/.test(host);
-  return hasScheme || !isProse ? sure(whole) : {likely: null, possible: whole};
+  if (isProse && !hasScheme) {
+    return {likely: null, possible: whole};
+  }
+  // What was dropped may be an ending that is newer than our list.
+  return {
+    likely: whole,
+    possible: whole !== host && isAscii(host) ? host : null,
+  };
 }
 
 /** Whether dotted words before a path name a site, unlike those of `a.m/p.m`. */

@@ -55,8 +55,8 @@ export function evidenceOf(
   };
 }
 
-export const scoring = ({link = 0, text = 0}): Scorer => ({
-  score: ({kind}) => (kind === 'link' ? link : text),
+export const scoring = (scores: {link?: number; text?: number}): Scorer => ({
+  score: ({kind}) => scores[kind] ?? 0,
 });
 
 export const call = (from: string | null, regions = ['US']) =>

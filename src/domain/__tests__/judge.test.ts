@@ -160,6 +160,7 @@ describe('a text', () => {
     ['See example.com', CALLER, 0, 'scam'],
     ['See bank.example or ring 415 555 0199', CALLER, 0, 'unknown'],
     ['See bank.example or write to a@example.org', CALLER, 0, 'unknown'],
+    ['See https://bank.example-pay.newending', undefined, 0, 'unknown'],
     ['See https://bank.example.Top', undefined, 0, 'unknown'],
     ['See https://example.com,a@bank.example/', undefined, 0, 'scam'],
   ])('%j from %s with wording at %d is %s', (words, from, score, verdict) => {

@@ -98,6 +98,7 @@ describe('links in a text', () => {
     'Taphttps://example.com/a',
     'Tap:www.example.com',
     'Last chance...example.com',
+    'Last chance—example.com—hurry',
     'Tap https://example.com.Thanks',
     'Tap https://example.comThanks',
     'Tap example.com.Call us after',
@@ -122,6 +123,7 @@ describe('links in a text', () => {
     'parcel.it/a',
     'www.parcel.me',
     'parcel.co.in',
+    'pay.parcel.me',
     '203.0.113.9',
   ])('takes %s for a link', written => {
     expect(text(`Go to ${written} now`).links).toHaveLength(1);

@@ -98,6 +98,10 @@ describe('a sender', () => {
     expect(parseSender(from, ['US'])).toEqual({is: 'hidden', subject: null});
   });
 
+  test('six digits are a number where numbers are that short', () => {
+    expect(parseSender('312345', ['AD']).subject?.value).toBe('+376312345');
+  });
+
   test('emergency numbers depend on the region', () => {
     expect(parseSender('9-1-1', ['US']).is).toBe('emergency');
     expect(parseSender('999', ['GB']).is).toBe('emergency');

@@ -1,5 +1,6 @@
 import {textItem} from '../../domain/items';
 import {
+  isBareName,
   parseNotifiedSender,
   parseSender,
   type Sender,
@@ -29,9 +30,7 @@ function answerFor(
   {silent, result}: Outcome,
   sender: Sender,
 ): Checked['answer'] {
-  const mayBeAnyone =
-    sender.is === 'named' && sender.contactNumbers.length === 0;
-  return silent && (!mayBeAnyone || warns(result)) ? 'dismiss' : 'allow';
+  return silent && (!isBareName(sender) || warns(result)) ? 'dismiss' : 'allow';
 }
 
 /** Takes the earlier event's place, and repeats neither its notification nor its alert. */

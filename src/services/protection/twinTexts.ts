@@ -1,6 +1,6 @@
 import {MINUTE} from '@kithbell/contract/time';
 import type {Instant} from '@kithbell/contract/vocabulary';
-import {readingsOf, type Sender} from '../../domain/senders';
+import {identitiesOf, isBareName, type Sender} from '../../domain/senders';
 import type {IncomingText} from '../../ports/Screening';
 
 /** A sleeping phone can hand over a notification minutes after its SMS. */
@@ -31,11 +31,11 @@ const opening = ({wording}: Arrival): string =>
 
 function mayBeSame(one: Sender, other: Sender): boolean {
   return (
-    one.is === 'named' ||
-    other.is === 'named' ||
+    isBareName(one) ||
+    isBareName(other) ||
     one.subject?.value === other.subject?.value ||
-    readingsOf(one).some(({value}) =>
-      readingsOf(other).some(reading => reading.value === value),
+    identitiesOf(one).some(({value}) =>
+      identitiesOf(other).some(reading => reading.value === value),
     )
   );
 }
