@@ -8,6 +8,13 @@ import {LINK_TOKEN} from './tokens';
 
 /** Every link also gets a score of its own, so none goes unchecked. */
 const MOST_LINKS_READ = 8;
+const THROW_AWAY_MARGIN = 2;
+const ODD_MARGIN = -0.5;
+const TRACKING_CODE = /^(\w{1,2}\/)?(?=.*\d)\w{4,14}$/;
+
+export function linkCue(name: string): number {
+  return hashOf(`link ${name}`);
+}
 
 /** What a message's links add to its wording, as hashed cues. */
 export function linkCues(
@@ -15,41 +22,77 @@ export function linkCues(
   links: readonly Link[],
   words: readonly Word[],
 ): number[] {
-  const wording = words.map(word => word.token).join('');
+  const wording = words.map(word => word.token);
   const cues = links
     .filter(link => standingOf(link) !== 'established')
     .slice(0, MOST_LINKS_READ)
     .flatMap(link => cuesOf(linkWeights, link, wording));
   if (cues.length > 0) {
-    return [...new Set(cues)].map(cue => hashOf(`link ${cue}`));
+    return [...new Set(cues)].map(linkCue);
   }
   if (links.length > 0) {
-    return [hashOf('link established')];
+    return [linkCue('established')];
   }
-  return [
-    hashOf(wording.includes(LINK_TOKEN) ? 'link elsewhere' : 'link none'),
-  ];
+  return [linkCue(wording.includes(LINK_TOKEN) ? 'elsewhere' : 'none')];
 }
 
-function cuesOf(linkWeights: Weights, link: Link, wording: string): string[] {
+function cuesOf(
+  linkWeights: Weights,
+  link: Link,
+  wording: readonly string[],
+): string[] {
   const standing = standingOf(link);
   if (standing !== 'unknown') {
     return ['elsewhere', standing];
   }
-  const {subdomain, name, suffix} = partsOf(link);
+  const {subdomain, name, suffix, path} = partsOf(link);
   const kind = suffixKind(suffix);
   const margin = marginOf(linkWeights, readLink(link).features);
+  const hasLure = luresIn(name).length > 0;
   const posesAsOfficial =
-    brandsIn(`${subdomain}.${name}`).some(brand => brand !== name) ||
-    luresIn(name).length > 0;
-  const isThrowAway = kind !== 'country' && kind !== 'generic';
-  if (posesAsOfficial || isThrowAway || margin > 1.5) {
+    brandsIn(name).some(brand => brand !== name) ||
+    (hasLure && name.includes('-'));
+  if (posesAsOfficial && margin > ODD_MARGIN) {
+    return ['elsewhere', 'throw-away', 'imitation'];
+  }
+  const isNamed = isNamedIn(wording, name);
+  const isThrowAway =
+    hasLure ||
+    brandsIn(subdomain).length > 0 ||
+    (kind !== 'country' && kind !== 'generic') ||
+    (!isNamed && margin > THROW_AWAY_MARGIN);
+  if (isThrowAway) {
     return ['elsewhere', 'throw-away'];
   }
-  const isNamedInWording =
-    name.length > 3 && wording.includes(name.slice(0, 7));
-  if (isNamedInWording) {
+  if (isNamed) {
     return ['named'];
   }
-  return ['elsewhere', margin > -0.5 ? 'odd' : 'ordinary'];
+  return [
+    'elsewhere',
+    margin > ODD_MARGIN ? 'odd' : 'ordinary',
+    ...(TRACKING_CODE.test(path) ? ['coded'] : []),
+  ];
+}
+
+/** Whether a domain spells or abbreviates neighbouring words, as `chwy` does "Chewy". */
+function isNamedIn(wording: readonly string[], name: string): boolean {
+  const letters = name.replace(/-/g, '');
+  return (
+    letters.length >= 3 &&
+    wording.some(
+      (word, at) =>
+        word[0] === letters[0] &&
+        abbreviates(
+          letters,
+          wording.slice(at, at + (letters.length > 4 ? 3 : 1)).join(''),
+        ),
+    )
+  );
+}
+
+function abbreviates(short: string, full: string): boolean {
+  let at = 0;
+  return short
+    .split('')
+    .every(letter => (at = full.indexOf(letter, at) + 1) > 0);
 }

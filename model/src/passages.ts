@@ -1,10 +1,13 @@
-import {gramScale, sumOf, type Weights} from './linear';
-import {GRAMS_PER_WORD, signalsOf, type Word} from './textFeatures';
+import {gramScale, marginOf, sumOf, type Weights} from './linear';
+import {cueFeatures, GRAMS_PER_WORD, type Word} from './textFeatures';
+import {LINK_TOKEN} from './tokens';
 
-const PASSAGE_LENGTHS = [28, 72];
-const LONGEST_PASSAGE = Math.max(...PASSAGE_LENGTHS);
+type Span = [from: number, to: number];
+
+const SHORT_PASSAGE = 28;
+const LONG_PASSAGE = 72;
 /** A long message gets many tries and a passage lacks context, so each counts for less. */
-const EXCERPT_DISCOUNT = 0.75;
+const EXCERPT_DISCOUNT = 0.4;
 
 /** Reads a long message in overlapping passages, so that filler can't hide a scam. */
 export function worstPassageMargin(
@@ -19,19 +22,34 @@ export function worstPassageMargin(
   const marginBetween = (from: number, to: number): number =>
     ((totals[to] ?? 0) - (totals[from] ?? 0)) *
       gramScale((to - from) * GRAMS_PER_WORD) +
-    sumOf(weights, signalsOf(words.slice(from, to), linkCues));
+    marginOf(weights, cueFeatures(words.slice(from, to), linkCues));
 
-  let worst =
-    words.length > LONGEST_PASSAGE ? -Infinity : marginBetween(0, words.length);
-  for (const length of PASSAGE_LENGTHS.filter(each => each < words.length)) {
-    const stride = length / 4;
-    for (let end = length; end < words.length + stride; end += stride) {
-      const to = Math.min(end, words.length);
-      worst = Math.max(
-        worst,
-        marginBetween(to - length, to) - EXCERPT_DISCOUNT,
-      );
-    }
+  const trimmed = ([from, to]: Span): Span => {
+    const telling = words.slice(from, to).map(isTelling);
+    return telling.includes(true)
+      ? [from + telling.indexOf(true), from + telling.lastIndexOf(true) + 1]
+      : [from, to];
+  };
+
+  return [
+    ...spansOf(words.length, LONG_PASSAGE),
+    // Plain words at either end would water down a short scam.
+    ...spansOf(words.length, SHORT_PASSAGE).map(trimmed),
+  ].reduce(
+    (worst, span) => Math.max(worst, marginBetween(...span) - EXCERPT_DISCOUNT),
+    words.length > LONG_PASSAGE ? -Infinity : marginBetween(0, words.length),
+  );
+}
+
+function spansOf(wordCount: number, length: number): Span[] {
+  const last = Math.max(0, wordCount - length);
+  const spans: Span[] = [[last, wordCount]];
+  for (let from = 0; from < last; from += length / 4) {
+    spans.push([from, from + length]);
   }
-  return worst;
+  return spans;
+}
+
+function isTelling(word: Word): boolean {
+  return word.cues.length > 0 || word.token === LINK_TOKEN;
 }

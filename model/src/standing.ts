@@ -9,6 +9,9 @@ const PUBLIC_BODY =
   /\.(gov|mil|edu|bank)$|(^|\.)(gov\.(uk|au|in|ie|sg|ph|za|br|scot|wales)|gob\.(es|mx)|govt\.nz|gouv\.fr|bank\.in)$/;
 // Storage buckets, which anyone can rent, sit one level deeper.
 const GOOGLE_API = /^[^.]+\.googleapis\.com$/;
+// A home router or printer, where no outsider can publish.
+const PRIVATE_ADDRESS =
+  /^((10|127)\.\d+|192\.168|172\.(1[6-9]|2\d|3[01]))\.\d+\.\d+$/;
 
 /** What is known of a host before reading its name. The longest match decides. */
 export function standingOf({host}: Link): Standing {
@@ -28,7 +31,9 @@ export function standingOf({host}: Link): Standing {
       return 'established';
     }
   }
-  return PUBLIC_BODY.test(host) || GOOGLE_API.test(host)
+  return [PUBLIC_BODY, GOOGLE_API, PRIVATE_ADDRESS].some(kind =>
+    kind.test(host),
+  )
     ? 'established'
     : 'unknown';
 }

@@ -1,6 +1,6 @@
-import {CUES} from './lexicon/cues';
-import {lazy} from './lexicon/lists';
-import {hashOf, mix} from './linear';
+import {BAITS, CUES} from './lexicon/cues';
+import {entriesOf, lazy} from './lexicon/lists';
+import {hashOf, mix, type Features} from './linear';
 import {stemOf, tokensOf} from './tokens';
 
 export interface Word {
@@ -18,6 +18,11 @@ interface PhraseTree {
 
 export const GRAMS_PER_WORD = 2;
 const BIAS = hashOf('bias');
+const BAIT_COUNTS = [1, 2, 3].map(count => hashOf(`at least ${count} baits`));
+
+const baits = lazy(
+  () => new Set(entriesOf(BAITS).map(name => hashOf(`cue ${name}`))),
+);
 
 const phraseTree = lazy(() => {
   const root: PhraseTree = {};
@@ -61,19 +66,24 @@ function cuesAt(stems: readonly string[], from: number): number[] {
   return cues;
 }
 
-/** Each cue of a passage and of the message's links, and each pair of them. */
-export function signalsOf(
+/** The cues of a passage and of the message's links, alone and in pairs. */
+export function cueFeatures(
   words: readonly Word[],
   linkCues: readonly number[],
-): number[] {
-  const cues = [...new Set(words.flatMap(word => word.cues)), ...linkCues];
-  const signals = [BIAS, ...cues];
+): Features {
+  const found = new Set(linkCues);
+  for (const word of words) {
+    word.cues.forEach(cue => found.add(cue));
+  }
+  const baitCount = [...found].filter(cue => baits().has(cue)).length;
+  const cues = [...found, ...BAIT_COUNTS.slice(0, baitCount)];
+  const pairs: number[] = [];
   for (const first of cues) {
     for (const second of cues) {
       if (first < second) {
-        signals.push(mix(mix(first, 2), second));
+        pairs.push(mix(mix(first, 2), second));
       }
     }
   }
-  return signals;
+  return {signals: [BIAS, ...cues], gramGroups: [pairs]};
 }

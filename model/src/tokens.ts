@@ -6,15 +6,20 @@ const PLAIN_WORD = /^[a-z]+$/;
 const LINK_START = /https?:\/\/|www\./;
 const BARE_LINK =
   /[a-z\d]\.([a-z]{2,10}\/[\w?#]|(com|net|org|gov|edu|info|co\.uk|xyz|top)\b)/;
+const SPACED_PHONE = /\b(\d{3,5})\)? (\d{3,4})[ -]?(\d{3,4})\b/g;
 const EMAIL = /\w@[\w-]+\./;
-const PIECES = /[$£€₹₱]\d[\d,.]*|\d[\d,.:/-]*\d[a-z]*[$£€]?|[a-z\d]+|[!?%]/g;
+const PIECES =
+  /[$£€₹₱]\d[\d,.]*|\d[\d,.:/-]*\d[a-z]*[$£€]?|call(?=\d)|[a-z\d]+|[!?%]/g;
 const CURRENCY = /[$£€₹₱]|^(rs|inr|usd|gbp|eur|aud|php|aed|npr)\d*$|^p\d+$/;
 const DIGIT_FOR_LETTER = /^(?=.{4,16}$)[a-z]*([01][a-z]+){1,3}$/;
 
 /** A message's words in plain letters, with links and numbers reduced to their kind. */
 export function tokensOf(text: string): string[] {
   const tokens: string[] = [];
-  for (const chunk of plainLetters(text).replace(/['’`]/g, '').split(/\s+/)) {
+  for (const chunk of plainLetters(text)
+    .replace(/['’`]/g, '')
+    .replace(SPACED_PHONE, '$1$2$3')
+    .split(/\s+/)) {
     if (PLAIN_WORD.test(chunk)) {
       tokens.push(CURRENCY.test(chunk) ? '_money' : chunk);
       continue;
@@ -42,6 +47,9 @@ function kindOf(piece: string): string {
   const digits = piece.replace(/\D/g, '');
   if (!digits) {
     return piece;
+  }
+  if (/^\d*x+\d+$/.test(piece)) {
+    return '_masked';
   }
   if (DIGIT_FOR_LETTER.test(piece)) {
     return piece.replace(/0/g, 'o').replace(/1/g, 'i');

@@ -26,6 +26,8 @@ export interface FitSettings {
 }
 
 const HIGHEST_LEVEL = 45;
+/** Fixed, so that margins stay comparable when a source is left out. */
+const SCAM_TO_GENUINE_WEIGHT = 0.7;
 
 /** Logistic regression by AdaGrad. */
 export function fit(
@@ -39,6 +41,10 @@ export function fit(
   const order = shuffled(examples, random);
   const kept = (hashes: readonly number[]): number[] =>
     hashes.filter(() => random() >= dropout).map(hash => slotOf(hash, slots));
+
+  const scamBalance =
+    (totalImportance(examples, false) / totalImportance(examples, true)) *
+    SCAM_TO_GENUINE_WEIGHT;
 
   for (let pass = 0; pass < passes; pass++) {
     for (const {features, isScam, importance} of order) {
@@ -56,7 +62,10 @@ export function fit(
           margin += ((weights[slot] ?? 0) * value) / (1 - dropout);
         }
       }
-      const error = (1 / (1 + Math.exp(-margin)) - Number(isScam)) * importance;
+      const error =
+        (1 / (1 + Math.exp(-margin)) - Number(isScam)) *
+        importance *
+        (isScam ? scamBalance : 1);
       for (const {active, value, pace} of groups) {
         for (const slot of active) {
           const weight = weights[slot] ?? 0;
@@ -69,6 +78,17 @@ export function fit(
     }
   }
   return quantise(weights);
+}
+
+function totalImportance(
+  examples: readonly Example[],
+  isScam: boolean,
+): number {
+  return examples.reduce(
+    (sum, example) =>
+      sum + (example.isScam === isScam ? example.importance : 0),
+    0,
+  );
 }
 
 function quantise(weights: Float64Array): Weights {

@@ -1,19 +1,16 @@
 import type {Weights} from '../src/linear';
-import {fit, type Example, type FitSettings} from './fit';
 
 /** Gives, for any group, weights fitted without that group's examples. */
-export function leavingOut(
-  examples: readonly (Example & {group: string})[],
-  settings: FitSettings,
+export function leavingOut<Example>(
+  examples: readonly Example[],
+  groupOf: (example: Example) => string,
+  fit: (kept: Example[]) => Weights,
 ): (group: string) => Weights {
   const fitted = new Map<string, Weights>();
   return group => {
     const weights =
       fitted.get(group) ??
-      fit(
-        examples.filter(example => example.group !== group),
-        settings,
-      );
+      fit(examples.filter(example => groupOf(example) !== group));
     fitted.set(group, weights);
     return weights;
   };

@@ -8,7 +8,7 @@ import {
 import {readLink} from '../src/linkFeatures';
 import {isJudgedByName, standingOf} from '../src/standing';
 import type {Link} from '../src/subjects';
-import {fit, type FitSettings} from './fit';
+import {fit, type Example, type FitSettings} from './fit';
 import {leavingOut, thresholdFor} from './heldOut';
 import type {Row} from './rows';
 import {WRITTEN, writtenLinks} from './written';
@@ -36,6 +36,10 @@ const MAIN_SOURCES = ['crux', 'phishdb-hosts'];
 const FLAGGED_SHARE = 0.005;
 const BLOCKED_SHARE = 0.00005;
 
+function fitLinks(examples: readonly Example[]): Weights {
+  return fit(examples, SETTINGS);
+}
+
 function foldOf(link: Link): string {
   return String(slotOf(hashOf(link.domain) >>> 8, FOLDS));
 }
@@ -46,16 +50,10 @@ export function trainLinks(rows: readonly Row<Link>[]): TrainedLinks {
     .map(row => ({
       ...row,
       ...readLink(row.subject),
-      importance: row.isScam ? 0.7 : 1,
+      importance: 1,
     }));
-  const byFold = leavingOut(
-    examples.map(example => ({...example, group: foldOf(example.subject)})),
-    SETTINGS,
-  );
-  const bySource = leavingOut(
-    examples.map(example => ({...example, group: example.source})),
-    SETTINGS,
-  );
+  const byFold = leavingOut(examples, ({subject}) => foldOf(subject), fitLinks);
+  const bySource = leavingOut(examples, ({source}) => source, fitLinks);
   const unseen = ({source, subject}: Row<Link>): Weights =>
     MAIN_SOURCES.includes(source) ? byFold(foldOf(subject)) : bySource(source);
 
@@ -76,7 +74,7 @@ export function trainLinks(rows: readonly Row<Link>[]): TrainedLinks {
     ),
   };
   return {
-    model: {...thresholds, ...fit(examples, SETTINGS)},
+    model: {...thresholds, ...fitLinks(examples)},
     withoutDomain: link => ({...thresholds, ...byFold(foldOf(link))}),
     withoutSource: row => ({...thresholds, ...unseen(row)}),
   };

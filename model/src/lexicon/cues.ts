@@ -26,7 +26,7 @@ export const CUES: Record<string, string> = {
     log in, login, sign in, haga clic, enlace, acceda, ingrese, visite`,
   callBack: `call, contact, dial, ring, llame, llamar`,
   phone: `_phone`,
-  premium: `_premium, ppm, per min, landline, land line, po box`,
+  premium: `_premium, ppm, per min, from landline, from land line`,
   money: `_money, dollars, pounds, euros, million, cash, funds, dinero`,
   prize: `won, winner, winning, prize, congratulations, congrats, selected, chosen, lottery,
     jackpot, awarded, lucky, free gift, gift card, giveaway, reward, voucher, raffle,
@@ -54,7 +54,8 @@ export const CUES: Record<string, string> = {
   account: `account, acct, card, bank, banking, wallet, membership, subscription, cuenta, tarjeta`,
   relative: `mum, mom, dad, mam, mummy, daddy, grandma, grandpa, nan, mama, papa, abuela, abuelo`,
   newNumber: `new number, temporary number, temp number, this number, new phone, friends phone,
-    broke my phone, lost my phone, dropped my phone, smashed, phone broke, phone is broken,
+    broke my phone, lost my phone, dropped my phone, smashed my, smashed mine,
+    phone broke, phone is broken,
     old number, nuevo numero, numero nuevo, este numero`,
   favour: `send me, lend me, can you transfer, pay a bill, need money, send money, bail,
     a favor, a favour, dont tell, wire, western union, necesito dinero, enviame, bizum`,
@@ -70,13 +71,21 @@ export const CUES: Record<string, string> = {
     estimado cliente`,
   code: `code, otp, passcode, one time, pin, codigo, clave`,
   caution: `do not share, dont share, never share, never ask, not ask, never call, with anyone,
-    back of your card, no comparta, no lo comparta, nunca`,
+    back of your card, beware, fraudsters, scam, scammers, phishing, do not click, dont click,
+    never click, no comparta, no lo comparta, nunca`,
   optOut: `reply stop, text stop, txt stop, stop to, opt out, unsubscribe, rates may apply`,
-  receipt: `debited, credited, spent, balance, bal, receipt, successfully, thank you for,
+  receipt: `_masked, sms block, debited, deducted, credited, spent, balance, bal, receipt, successfully, thank you for,
     thanks for, was delivered, been delivered, out for delivery, has shipped, on its way,
     is ready, confirmed, saldo, gracias por`,
   booking: `appointment, appt, reservation, booking, flight, prescription, pickup, school,
     cita, reserva, vuelo, receta`,
-  offer: `% off, sale, discount, promo, coupon, deals, descuento, oferta`,
+  offer: `% off, sale, discount, promo, coupon, deals, cashback, cs apply, c apply, terms apply,
+    descuento, oferta`,
   ownApp: `app, in store, branch, portal, aplicacion`,
 };
+
+/** The cues that give a reader a reason to act. Scams tend to stack them. */
+export const BAITS = `
+  pressure lockout alarm verify details prize claim refund debt fee penalty
+  undelivered newNumber favour job invest moveChat premium
+`;

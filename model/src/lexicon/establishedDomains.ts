@@ -21,6 +21,8 @@ export const establishedDomains = lazySet(`
   amazon.co.jp amazon.com.au amazon.com.mx amazon.com.br amzn.to amzn.com amzn.eu
   amzn.in a.co media-amazon.com ssl-images-amazon.com images-amazon.com
   amazon-adsystem.com amazonvideo.com amazontrust.com amazonalexa.com primevideo.com
+  payments-amazon.com amazonpay.in amazonsilk.com facebookmail.com att-mail.com
+  paypal-community.com paypal-corp.com rakuten.co.jp rakuten-card.co.jp smbc-card.com
   facebook.com facebook.net fb.com fb.me fbcdn.net messenger.com meta.com
   instagram.com cdninstagram.com whatsapp.com whatsapp.net threads.net x.com
   twitter.com twimg.com tiktok.com tiktokcdn.com tiktokcdn-us.com tiktokv.com

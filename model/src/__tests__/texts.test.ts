@@ -1,0 +1,116 @@
+import fc from 'fast-check';
+import {findLinks} from '../../training/findLinks';
+import {plainLetters} from '../plainLetters';
+import {tokensOf} from '../tokens';
+import {scoreText} from './subjects';
+
+const SEEDED = {seed: 6, numRuns: 100};
+
+const SCAMS = [
+  'Your account is locked. Verify your password now: https://example.net/u',
+  'We could not deliver your parcel, the address is invalid. Update your details at https://parcel-desk.example/a',
+  'Unpaid toll on your record. Pay immediately to avoid a penalty: https://roadbill.example/t/81',
+  'Congratulations, you have won £5,000! Call 0909 879 0123 to claim your prize',
+  'Hi mum, I broke my phone so this is my new number. I need to pay a bill urgently, can you transfer £400?',
+  'Su tarjeta ha sido suspendida. Verifique sus datos en https://clientes-aviso.example/es',
+];
+const GENUINE = [
+  '905517 is your Harbor Bank sign-in code. Do not share it with anyone.',
+  'Harbor Bank: did you spend $61.20 at Corner Fuel with card ending 4410? Reply YES or NO.',
+  'Your UPS parcel arrives today by 7pm. Follow it at https://www.ups.com/track?n=1Z55',
+  'Oak Clinic: your appointment is on Monday at 9:30am. Reply C to confirm.',
+  'Mum, the train is late. Start dinner without me x',
+  'Try https://example.org, or else (https://example.net).',
+  'Hola abuela, llegamos el sábado a mediodía.',
+  'Привет, я буду дома в семь.',
+  '',
+];
+const FILLER =
+  'We walked along the river after lunch and the children fed the ducks. ';
+
+const LOOK_ALIKES: Record<string, string> = {
+  a: '\u0430',
+  c: '\u0441',
+  e: '\u0435',
+  o: '\u03bf',
+  p: '\u0440',
+};
+const DISGUISES: ((letter: string) => string)[] = [
+  letter => letter,
+  letter => LOOK_ALIKES[letter] ?? letter,
+  letter => String.fromCodePoint(letter.charCodeAt(0) + 0xfee0),
+  letter => String.fromCodePoint(letter.charCodeAt(0) - 97 + 0x1d41a),
+  letter => `${letter}\u0301`.normalize(),
+  letter => `${letter}\u200b`,
+];
+
+test.each(SCAMS)('flags %j', text => {
+  expect(scoreText(text)).toBeGreaterThanOrEqual(0.5);
+});
+
+test.each(GENUINE)('passes %j', text => {
+  expect(scoreText(text)).toBeLessThan(0.5);
+});
+
+test('a brand’s notice is worse when its link leads elsewhere', () => {
+  const notice = 'PayPal: we noticed a new sign-in. Review it at';
+  expect(scoreText(`${notice} https://paypal.com/activity`)).toBeLessThan(0.5);
+  expect(
+    scoreText(`${notice} https://paypal-review.example/activity`),
+  ).toBeGreaterThanOrEqual(0.5);
+});
+
+test('disguised letters read as plain ones and never lower a score', () => {
+  fc.assert(
+    fc.property(
+      fc.constantFrom(...SCAMS, ...GENUINE),
+      fc.array(fc.constantFrom(...DISGUISES), {minLength: 1}),
+      (text, disguises) => {
+        const disguised = text.replace(/[a-z]/g, (letter, at) =>
+          disguises[at % disguises.length](letter),
+        );
+        expect(plainLetters(disguised)).toBe(plainLetters(text));
+        expect(scoreText(disguised, findLinks(text))).toBeGreaterThanOrEqual(
+          scoreText(text),
+        );
+      },
+    ),
+    SEEDED,
+  );
+});
+
+test('filler on either side does not hide a scam', () => {
+  fc.assert(
+    fc.property(
+      fc.constantFrom(...SCAMS),
+      fc.nat(140),
+      fc.nat(140),
+      (scam, before, after) => {
+        const padded = `${FILLER.repeat(before)}${scam} ${FILLER.repeat(after)}`;
+        expect(scoreText(padded)).toBeGreaterThanOrEqual(0.5);
+      },
+    ),
+    SEEDED,
+  );
+});
+
+test('length alone raises no alarm', () => {
+  expect(scoreText(FILLER.repeat(280))).toBeLessThan(0.5);
+});
+
+test('any text scores from 0 to 1', () => {
+  fc.assert(
+    fc.property(fc.string({unit: 'binary', size: 'large'}), text => {
+      expect(scoreText(text)).toBeGreaterThanOrEqual(0);
+      expect(scoreText(text)).toBeLessThanOrEqual(1);
+    }),
+    SEEDED,
+  );
+});
+
+test.each(['2025550143', '202-555-0143', '(202) 555-0143', '202 555 0143'])(
+  'reads %s as one phone number',
+  number => {
+    expect(tokensOf(`Call ${number}.`)).toEqual(['call', '_phone']);
+  },
+);
