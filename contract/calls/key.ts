@@ -27,6 +27,8 @@ export const keyCalls = {
       }),
       /** The linked phones that the caller believes have gone. */
       goneDeviceIds: z.array(documentId).max(100),
+      /** The revision of each grant that the caller has read, by id. */
+      grantsRead: z.record(sha256Hex, z.int()),
     }),
     {maxBytes: MAX_GRANTS * ONE_KEYRING},
   ),

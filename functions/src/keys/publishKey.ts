@@ -10,14 +10,25 @@ export const publishKey: Handler<'publishKey'> = (input, caller, {db}) =>
   db.runTransaction(async transaction => {
     const admin = await requireMember(db, caller, transaction);
     requireAdmin(admin);
-    const [{current, departures}, phones] = await Promise.all([
+    const [{current, departures}, phones, received] = await Promise.all([
       readKeyStanding(db, admin.familyId, transaction),
       readPhones(db, admin.familyId, transaction),
+      transaction.get(
+        db
+          .collection(keyPaths.grants(admin.familyId))
+          .where('deviceId', '==', admin.device.id)
+          .select('revision'),
+      ),
     ]);
-    const {notice, goneDeviceIds, grants} = input;
+    const {notice, goneDeviceIds, grants, grantsRead} = input;
+    // A phone's last grant may name its successor, and is ignored once that phone is struck off.
+    const hasUnread = received.docs.some(
+      grant => grantsRead[grant.id] !== grant.get('revision'),
+    );
     if (
       notice.version <= (current?.version ?? 0) ||
       notice.departures !== departures ||
+      (goneDeviceIds.length > 0 && hasUnread) ||
       goneDeviceIds.some(deviceId => phones.has(deviceId)) ||
       grants.some(({deviceId}) => !phones.has(deviceId))
     ) {

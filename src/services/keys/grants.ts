@@ -13,6 +13,9 @@ interface Offer {
   ring: Keyring;
 }
 
+/** Revisions, by grant id. */
+export type GrantsRead = Record<string, number>;
+
 export interface Grants {
   wrap(
     ring: Keyring,
@@ -20,7 +23,7 @@ export interface Grants {
   ): Promise<Array<{deviceId: string; wrapped: string}>>;
   /** Takes a keyring that this phone published. */
   keepOwn(ring: Keyring): Promise<void>;
-  receive(household: Household): Promise<void>;
+  receive(household: Household): Promise<GrantsRead>;
   send(household: Household): Promise<void>;
 }
 
@@ -145,12 +148,16 @@ export function createGrants(context: KeysContext): Grants {
     wrap,
     keepOwn,
     async receive(household) {
+      const heard = [...(relay.state.getState().grants ?? [])];
       const {publicKey} = await identity.keyPair();
       const own = await offerFrom({deviceId: identity.deviceId(), publicKey});
       if (own) {
         await keepOwn(own.ring);
       }
       await takeOffers(household);
+      return Object.fromEntries(
+        heard.map(([id, {revision}]) => [id, revision]),
+      );
     },
     async send(household) {
       const held = await vault.read();

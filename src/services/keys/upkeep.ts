@@ -1,7 +1,7 @@
 import {isRefusal, Refusal} from '@kithbell/contract/errors';
 import type {Household} from '../family/types';
 import type {KeysContext} from './context';
-import {createGrants} from './grants';
+import {createGrants, type GrantsRead} from './grants';
 import {
   freshKeyring,
   withAdmin,
@@ -51,12 +51,14 @@ export function createUpkeep(context: KeysContext): Upkeep {
   /** This phone is among the receivers, so it gets its own key back if the reply is lost. */
   async function publish(
     ring: Keyring,
-    goneDeviceIds: string[],
+    goneDeviceIds: string[] = [],
+    grantsRead: GrantsRead = {},
   ): Promise<void> {
     const {version, departures} = ring.newest;
     await server.call('publishKey', {
       notice: {lineage: ring.lineage, version, departures},
       goneDeviceIds,
+      grantsRead,
       revision: (await vault.read()).revision + 1,
       grants: await grants.wrap(ring, ring.pins),
     });
@@ -73,10 +75,13 @@ export function createUpkeep(context: KeysContext): Upkeep {
       memberId: household.me.id,
       publicKey: (await identity.keyPair()).publicKey,
     };
-    await publish(freshKeyring(lineage, founder, made, ring), []);
+    await publish(freshKeyring(lineage, founder, made, ring));
   }
 
-  async function makeKeyIfDue(household: Household): Promise<void> {
+  async function makeKeyIfDue(
+    household: Household,
+    grantsRead: GrantsRead,
+  ): Promise<void> {
     const ring = context.linkedRing();
     const notice = context.notice();
     if (!ring) {
@@ -97,6 +102,7 @@ export function createUpkeep(context: KeysContext): Upkeep {
       await publish(
         withNewKey(ring, await makeKey(household, ring), gone),
         gone,
+        grantsRead,
       );
     }
   }
@@ -119,13 +125,13 @@ export function createUpkeep(context: KeysContext): Upkeep {
   const run = untilDone(core.lifetime, async () => {
     await vault.update(() => ({notice: context.notice()}));
     const household = context.household();
-    const heard = relay.state.getState();
-    if (household && heard.grants && heard.notice !== undefined) {
-      await grants.receive(household);
+    // No need to wait for the listeners: the server refuses a key made from old news.
+    if (household) {
+      const grantsRead = await grants.receive(household);
       await handOverTo(
         household.members.find(({role}) => role === 'admin')?.id,
       );
-      await makeKeyIfDue(household);
+      await makeKeyIfDue(household, grantsRead);
       await grants.send(household);
     }
   });
