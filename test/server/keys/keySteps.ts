@@ -1,0 +1,111 @@
+import {keyPaths, type Link} from '@kithbell/contract/keys';
+import {randomUUID} from 'node:crypto';
+import {householdOf, joinFamily} from '../../../dev/familySteps';
+import type {Keyring} from '../../../src/services/keys/keyring';
+import type {KeysState, LinkAttempt} from '../../../src/services/keys/types';
+import {eventually} from '../../support/eventually';
+import {startPhone, type TestPhone} from '../../support/phone';
+import type {TestServer} from '../../support/server';
+
+export const idOf = (phone: TestPhone) =>
+  phone.services.core.identity.deviceId();
+export const memberIdOf = (phone: TestPhone) =>
+  householdOf(phone.services).me.id;
+export const familyIdOf = (phone: TestPhone) =>
+  householdOf(phone.services).family.id;
+export const keysOf = (phone: TestPhone) =>
+  phone.services.keys.state.getState();
+
+/** What someone who took the phone apart would find. */
+export function ringOf(phone: TestPhone): Keyring {
+  const [, held = '{}'] =
+    [...phone.secrets].find(([name]) => name.includes('familyKeys')) ?? [];
+  return JSON.parse(held).ring;
+}
+
+export const reach = (phone: TestPhone, expected: Partial<KeysState>) =>
+  eventually(() => expect(keysOf(phone)).toMatchObject(expected));
+
+export async function reachStep(
+  phones: TestPhone[],
+  joiner: TestPhone,
+  step: LinkAttempt['step'],
+) {
+  for (const phone of phones) {
+    await eventually(() =>
+      expect(keysOf(phone).attempts[idOf(joiner)]?.step).toBe(step),
+    );
+  }
+}
+
+export async function onEach(
+  phones: TestPhone[],
+  action: 'beginLink' | 'confirmLink' | 'rejectLink',
+  joiner: TestPhone,
+) {
+  for (const phone of phones) {
+    await phone.services.keys[action](idOf(joiner));
+  }
+}
+
+export const digitsOn = (phone: TestPhone, joiner: TestPhone) =>
+  keysOf(phone).attempts[idOf(joiner)]?.digits;
+
+export const linkDocument = (server: TestServer, joiner: TestPhone) =>
+  server.db.doc(`${keyPaths.links(familyIdOf(joiner))}/${idOf(joiner)}`);
+
+export const relayedLink = async (server: TestServer, joiner: TestPhone) =>
+  ((await linkDocument(server, joiner).get()).data() ?? {}) as Link;
+
+/** Waits until all seal under one key and open what the others sealed. Returns its version. */
+export const shareOneKey = (phones: TestPhone[]) =>
+  eventually(async () => {
+    const sealed = await Promise.all(
+      phones.map((phone, index) => phone.services.keys.seal('probe', index)),
+    );
+    for (const {services} of phones) {
+      const opened = await Promise.all(
+        sealed.map(each => services.keys.open('probe', each)),
+      );
+      expect(opened).toEqual([...phones.keys()]);
+    }
+    const versions = new Set(sealed.map(({keyVersion}) => keyVersion));
+    expect(versions.size).toBe(1);
+    return Math.max(...versions);
+  });
+
+export async function joinUnlinked(
+  server: TestServer,
+  admin: TestPhone,
+  displayName = 'Rosa',
+) {
+  const joiner = await startPhone(server);
+  await joinFamily(admin.services, joiner.services, {
+    displayName,
+    ownNumber: null,
+  });
+  await eventually(() =>
+    expect(keysOf(admin).linkableDeviceIds).toContain(idOf(joiner)),
+  );
+  return joiner;
+}
+
+export async function signInElsewhere(
+  server: TestServer,
+  first: TestPhone,
+  how: 'add' | 'replace',
+) {
+  const login = [`${randomUUID()}@example.com`, 'a long password'] as const;
+  await first.services.session.addEmail(...login);
+  const replacedId = how === 'replace' ? idOf(first) : null;
+  if (replacedId) {
+    await first.stop();
+  }
+  const second = await startPhone(server);
+  await second.services.session.signInWithEmail(...login);
+  await eventually(() =>
+    expect(second.services.family.state.getState().phase).toBe('newPhone'),
+  );
+  await second.services.family.addThisPhone(replacedId);
+  return second;
+}
