@@ -155,13 +155,11 @@ test('a planted phone is shown as unlinked and is never sent a key', async () =>
   const [admin, rosa, leo] = await startFamily(server, ['Ana', 'Rosa', 'Leo']);
   const devices = server.db.collection(familyPaths.devices(familyIdOf(admin)));
   const {publicKey} = await cryptography.newKeyPair();
-  await devices
-    .doc('planted')
-    .set({
-      ...(await devices.doc(idOf(admin)).get()).data(),
-      id: 'planted',
-      publicKey,
-    });
+  await devices.doc('planted').set({
+    ...(await devices.doc(idOf(admin)).get()).data(),
+    id: 'planted',
+    publicKey,
+  });
   await devices.doc(idOf(rosa)).update({publicKey});
   await reach(admin, {unlinkedDeviceIds: ['planted']});
 
