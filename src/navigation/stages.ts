@@ -9,6 +9,9 @@ import {WelcomeScreen} from '../features/onboarding/WelcomeScreen';
 import {PermissionsScreen} from '../features/permissions/PermissionsScreen';
 import {SetupScreen} from '../features/permissions/SetupScreen';
 import {PlanScreen} from '../features/plan/PlanScreen';
+import {AlreadyPaidScreen} from '../features/tips/AlreadyPaidScreen';
+import {TipScreen} from '../features/tips/TipScreen';
+import {TipsScreen} from '../features/tips/TipsScreen';
 import type {StackParams} from './routes';
 import {Tabs} from './Tabs';
 
@@ -41,5 +44,8 @@ export const STAGES: Record<Stage, Screens> = {
     EventDetail: () => EventDetailScreen,
     Blocklist: () => BlocklistScreen,
     Plan: () => PlanScreen,
+    Tips: () => TipsScreen,
+    Tip: () => TipScreen,
+    AlreadyPaid: () => AlreadyPaidScreen,
   },
 };
