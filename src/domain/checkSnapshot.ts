@@ -26,7 +26,7 @@ function holds(list: readonly Subject[], {kind, value}: Subject): boolean {
   return list.some(entry => entry.value === value && entry.kind === kind);
 }
 
-export function evidenceIn(
+function evidenceIn(
   snapshot: ProtectionSnapshot,
   tools: SnapshotTools,
 ): Evidence {

@@ -16,7 +16,7 @@ export type Sender =
   /** A name on a notification: a saved contact's, with their numbers, or one that a stranger chose. */
   | {is: 'named'; subject: Subject; contactNumbers: Subject[]};
 
-export const MAX_SHORT_CODE_DIGITS = 6;
+const MAX_SHORT_CODE_DIGITS = 6;
 /** The longest email address. */
 export const MAX_SENDER_LENGTH = 254;
 

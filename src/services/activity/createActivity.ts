@@ -14,8 +14,6 @@ const MAX_CHARACTERS = 850_000;
 /** Lets a call that woke the app be answered first. */
 const READ_AFTER_MS = 100;
 
-const sizeOf = (event: CheckEvent): number => JSON.stringify(event).length;
-
 export function createActivity({core}: Needs): Activity {
   const {data, lifetime} = core;
   const state = createStore<ActivityState>(() => ({
@@ -23,6 +21,7 @@ export function createActivity({core}: Needs): Activity {
     events: [],
     today: countsOn(0, []),
   }));
+  const sizes = new Map<string, number>();
   let characters = 0;
   let reading: Promise<void> | undefined;
   let cancelMidnight: (() => void) | undefined;
@@ -33,13 +32,20 @@ export function createActivity({core}: Needs): Activity {
     state.setState(shallow(today, next.today) ? next : {...next, today});
   }
 
+  function weigh(event: CheckEvent): void {
+    const size = JSON.stringify(event).length;
+    characters += size - (sizes.get(event.id) ?? 0);
+    sizes.set(event.id, size);
+  }
+
   /** Drops the oldest events that don't fit, and returns their removal from storage. */
   function trim(events: CheckEvent[]): Record<string, undefined> {
     const removals: Record<string, undefined> = {};
     while (events.length > MAX_EVENTS || characters > MAX_CHARACTERS) {
-      const oldest = events.pop() as CheckEvent;
-      characters -= sizeOf(oldest);
-      removals[KEY_PREFIX + oldest.id] = undefined;
+      const {id} = events.pop() as CheckEvent;
+      characters -= sizes.get(id) ?? 0;
+      sizes.delete(id);
+      removals[KEY_PREFIX + id] = undefined;
     }
     return removals;
   }
@@ -52,7 +58,7 @@ export function createActivity({core}: Needs): Activity {
     }
     state.getState().events.forEach(event => stored.set(event.id, event));
     const events = [...stored.values()].sort((a, b) => b.at - a.at);
-    characters = events.reduce((sum, event) => sum + sizeOf(event), 0);
+    events.forEach(weigh);
     const removals = trim(events);
     publish({status: 'ready', events});
     lifetime.run(() => data.write(removals));
@@ -84,16 +90,17 @@ export function createActivity({core}: Needs): Activity {
       return (reading = read());
     },
     save(event) {
-      const before = state.getState().events;
-      const replaced = before.find(({id}) => id === event.id);
-      const events = before.map(each => (each === replaced ? event : each));
-      if (!replaced) {
+      const events = [...state.getState().events];
+      if (sizes.has(event.id)) {
+        events[events.findIndex(({id}) => id === event.id)] = event;
+      } else {
         const place = events.findIndex(({at}) => at <= event.at);
         events.splice(place < 0 ? events.length : place, 0, event);
       }
-      characters += sizeOf(event) - (replaced ? sizeOf(replaced) : 0);
+      weigh(event);
       const removals = trim(events);
-      publish({events});
+      // Scam Check waits for this, and changes no count.
+      (event.channel === 'manual' ? state.setState : publish)({events});
       return data.write({[KEY_PREFIX + event.id]: event, ...removals});
     },
   };

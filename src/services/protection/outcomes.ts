@@ -39,7 +39,7 @@ export interface Outcomes {
   unchecked(channel: 'call' | 'sms', error: unknown): Outcome;
   /** Resolves once the event is in Activity. Nothing that fails afterwards stops the rest. */
   record(outcome: Outcome): Promise<CheckEvent>;
-  /** Records once the platform has had its answer. */
+  /** Records once the platform has had its answer, in order, since one outcome can replace another. */
   recordAfterAnswer(outcome: Outcome): void;
 }
 
@@ -68,6 +68,7 @@ export function createOutcomes(
 ): Outcomes {
   const {core, settings, lists, alerts, activity} = services;
   const {lifetime} = core;
+  let lastRecorded: Promise<unknown> = Promise.resolve();
 
   function begin(channel: Channel): Omit<Outcome, keyof Decision> {
     const mode = lists.state.getState().activeMode;
@@ -129,10 +130,11 @@ export function createOutcomes(
       };
     },
     recordAfterAnswer(outcome) {
-      lifetime.run(async () => {
-        await nextTick(core);
-        await record(outcome);
-      });
+      const recorded = Promise.all([lastRecorded, nextTick(core)]).then(() =>
+        record(outcome),
+      );
+      lastRecorded = recorded.catch(() => undefined);
+      lifetime.run(() => recorded);
     },
   };
 }

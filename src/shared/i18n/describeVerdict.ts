@@ -43,7 +43,7 @@ export function describeReason(t: TFunction, reason: ReasonCode): string {
   return t(`verdict.reason.${reason}`);
 }
 
-export function describeReports(
+function describeReports(
   t: TFunction,
   {scamReports, safeReports}: ReportCounts,
 ): string {
