@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {useStore} from 'zustand';
 import {Icon, Text, Touchable, type IconName} from '../shared/components';
 import {useServices} from '../shared/hooks';
@@ -17,6 +17,8 @@ const ICONS: Record<keyof TabParams, IconName> = {
   More: 'more',
 };
 const MAX_BADGE = 99;
+// iOS has no trait for a single tab, and VoiceOver would read it as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({
   state,
@@ -37,7 +39,7 @@ export function TabBar({
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={selected}
             aria-label={
               count > 0 ? t('common.tabs.unread', {label, count}) : label

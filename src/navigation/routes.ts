@@ -1,6 +1,7 @@
 import type {NavigatorScreenParams, RouteProp} from '@react-navigation/native';
 import {useNavigation, useRoute} from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
+import type {TipId} from '../shared/tips/catalogue';
 
 export type TabParams = {
   Home: undefined;
@@ -36,7 +37,7 @@ export type StackParams = {
   AlertDetail: {alertId: string};
   Plan: undefined;
   Tips: undefined;
-  Tip: {tipId: string};
+  Tip: {tipId: TipId};
   AlreadyPaid: undefined;
   Settings: undefined;
   Account: undefined;

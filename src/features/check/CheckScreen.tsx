@@ -45,6 +45,11 @@ export function CheckScreen(): ReactElement {
       check(sharedText);
     }
   }, [sharedText, busy, check, navigation]);
+  useEffect(() => {
+    if (error || text === '') {
+      scroll.current?.scrollTo({y: 0, animated: false});
+    }
+  }, [error, text]);
 
   function submit(typed: string): void {
     Keyboard.dismiss();
@@ -60,10 +65,7 @@ export function CheckScreen(): ReactElement {
     }
   }
 
-  function clear(): void {
-    setText('');
-    scroll.current?.scrollTo({y: 0, animated: false});
-  }
+  const clear = (): void => setText('');
 
   function reveal(eventId: string, top: number): void {
     if (scrolledTo.current !== eventId) {

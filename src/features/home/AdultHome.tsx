@@ -4,6 +4,7 @@ import {useStore} from 'zustand';
 import {useAppNavigation} from '../../navigation/routes';
 import {Appear, Button, Point, Section} from '../../shared/components';
 import {useDates, useServices} from '../../shared/hooks';
+import {TipOfTheDay} from '../../shared/tips/TipOfTheDay';
 import {ChannelCards} from './ChannelCards';
 import {NextSteps} from './NextSteps';
 import {protectionSummary} from './protectionSummary';
@@ -48,6 +49,7 @@ export function AdultHome(): ReactElement {
         </Section>
       </Appear>
       <NextSteps />
+      <TipOfTheDay />
     </>
   );
 }

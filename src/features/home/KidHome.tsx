@@ -4,6 +4,7 @@ import {useStore} from 'zustand';
 import {CAPABILITIES} from '../../domain/capabilities';
 import {Appear, Notice} from '../../shared/components';
 import {useHousehold, useServices} from '../../shared/hooks';
+import {TipOfTheDay} from '../../shared/tips/TipOfTheDay';
 import {AskForHelp} from './AskForHelp';
 import {protectionSummary} from './protectionSummary';
 import {Reminders} from './Reminders';
@@ -42,6 +43,7 @@ export function KidHome(): ReactElement {
         <StatusCard summary={summary} />
       )}
       <Reminders />
+      <TipOfTheDay />
     </>
   );
 }

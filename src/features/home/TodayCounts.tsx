@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     gap: 0,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: 6,
     paddingVertical: space.md,
   },
 });

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {useAppNavigation} from '../../navigation/routes';
 import {
@@ -18,9 +18,13 @@ import {useWipeReason} from '../../shared/hooks/useWipeReason';
 import {MAX_CONTENT_WIDTH, space} from '../../shared/theme';
 import {Hills} from './Hills';
 
+/** On a shorter display the picture would push the button out of sight. */
+const PICTURE_FROM_HEIGHT = 700;
+
 export function WelcomeScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const {height} = useWindowDimensions();
   const wipedBecause = useWipeReason();
   const signIn = useAction(useServices().session.signIn, {inline: true});
   return (
@@ -31,9 +35,11 @@ export function WelcomeScreen(): ReactElement {
           <Text variant="title">{t('common.appName')}</Text>
         </Stack>
         <View>
-          <Appear>
-            <Hills />
-          </Appear>
+          {height >= PICTURE_FROM_HEIGHT && (
+            <Appear>
+              <Hills />
+            </Appear>
+          )}
           <Appear order={1} style={styles.words}>
             <Text variant="display" role="heading" center>
               {t('onboarding.welcome.title')}

@@ -88,6 +88,8 @@ const useStyles = makeStyles(colors => ({
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     overflow: 'hidden',
+    borderTopWidth: 1,
+    borderColor: colors.border,
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
     backgroundColor: colors.page,

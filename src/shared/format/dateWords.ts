@@ -3,11 +3,12 @@ import type {Instant} from '@kithbell/contract/vocabulary';
 import type {TFunction} from 'i18next';
 
 const RELATIVE_UP_TO = 30 * DAY;
+const NEARBY_DAYS = ['tomorrow', 'today', 'yesterday'] as const;
 
 export interface DateWords {
   /** "just now", "2 hours ago", or "on" and the date once it is a month old. */
   ago: (at: Instant) => string;
-  /** "Today", "Yesterday" or the date. */
+  /** "Today", "Yesterday", "Tomorrow" or the date. */
   day: (at: Instant) => string;
   date: (at: Instant) => string;
   time: (at: Instant) => string;
@@ -38,10 +39,8 @@ export function dateWords(
   function day(at: Instant): string {
     // Rounded, because a day on which the clocks change isn't 24 hours long.
     const daysAgo = Math.round((startOfDay(now) - startOfDay(at)) / DAY);
-    if (daysAgo === 0) {
-      return t('common.time.today');
-    }
-    return daysAgo === 1 ? t('common.time.yesterday') : date(at);
+    const name = NEARBY_DAYS[daysAgo + 1];
+    return name ? t(`common.time.${name}`) : date(at);
   }
 
   function ago(at: Instant): string {

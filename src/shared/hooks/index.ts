@@ -3,5 +3,6 @@ export {useAnnouncement} from './useAnnouncement';
 export {useDates} from './useDates';
 export {useDiscardGuard} from './useDiscardGuard';
 export {useHousehold, type MyHousehold} from './useHousehold';
+export {useNow} from './useNow';
 export {useRegion} from './useRegion';
 export {useServices} from './useServices';

@@ -25,7 +25,7 @@ export function SubjectActions({event, target, past}: Props): ReactElement {
   const removeEntries = useRemoveEntries();
   const standing = useStanding(target);
   const subject = formatSubject(target, useRegion());
-  const {blocks, safeMarks, report} = standing;
+  const {safeMarks, report} = standing;
   const {parts} = event.result;
   const warned = warns(event.result);
   const sender = parts.find(

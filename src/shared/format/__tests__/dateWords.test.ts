@@ -18,6 +18,7 @@ it.each([
 });
 
 it('counts days by the calendar, not by 24 hours', () => {
+  expect(words('en').day(now + 24 * 60 * MINUTE)).toBe('Tomorrow');
   expect(words('en').day(now - 10 * MINUTE)).toBe('Today');
   expect(words('en').day(now - 40 * MINUTE)).toBe('Yesterday');
   expect(words('en').day(now - 26 * 60 * MINUTE)).toBe('March 13, 2027');
