@@ -1,4 +1,4 @@
-import type {Refusal} from '@kithbell/contract/errors';
+import {Refusal} from '@kithbell/contract/errors';
 import {SECOND} from '@kithbell/contract/time';
 import {
   REPORT_LABELS,
@@ -7,6 +7,8 @@ import {
   type ReportLabel,
 } from '@kithbell/contract/vocabulary';
 import {createStore} from 'zustand/vanilla';
+import {isEmergency} from '../../domain/emergency';
+import {isSharedHost} from '../../domain/sharedHosts';
 import type {Subject} from '../../domain/types';
 import {isNumber, isString, nullOr, oneOf, shapeOf} from '../core/guards';
 import {createOutbox} from '../core/outbox';
@@ -38,8 +40,9 @@ const isVote = shapeOf<Vote>({
 
 export function createReports({
   core,
+  settings,
   reputation,
-}: Needs<'reputation'>): Reports {
+}: Needs<'settings' | 'reputation'>): Reports {
   const {data, lifetime, ports, server} = core;
   const state = createStore(() => ({reports: new Map<string, OwnReport>()}));
   const refusals = new WeakMap<Vote, Refusal>();
@@ -137,7 +140,16 @@ export function createReports({
 
   return {
     state,
-    report: cast,
+    async report(subject, label) {
+      // The server sees only a hash, so it cannot refuse these itself.
+      if (isEmergency(subject, settings.state.getState().region)) {
+        throw new Refusal('emergencyNumber');
+      }
+      if (subject.kind === 'domain' && isSharedHost(subject.value)) {
+        throw new Refusal('sharedHost');
+      }
+      await cast(subject, label);
+    },
     async withdraw(subject) {
       // The server never took it, and the family's vote may be another member's.
       if (state.getState().reports.get(subject.value)?.status === 'refused') {
@@ -152,7 +164,7 @@ export function createReports({
         data.readAll(KEY_PREFIX, isSentReport),
         outbox.load(),
       ]);
-      publish();
+      forgetExpired();
     },
     start() {
       lifetime.onEnd(outbox.state.subscribe(publish));
