@@ -1,6 +1,6 @@
 import {isRatedScam, prefixOf} from '@kithbell/contract/community';
 import {Refusal} from '@kithbell/contract/errors';
-import {MINUTE, SECOND} from '@kithbell/contract/time';
+import {MINUTE} from '@kithbell/contract/time';
 import type {Instant} from '@kithbell/contract/vocabulary';
 import {isOnWatchList} from '@kithbell/contract/watchList';
 import {createStore} from 'zustand/vanilla';
@@ -8,7 +8,6 @@ import {reputationOf} from '../../domain/reputation';
 import type {Reputation} from '../../domain/types';
 import {oneAtATime} from '../core/oneAtATime';
 import type {Needs} from '../Services';
-import {nextTick} from '../session/nextTick';
 import {areEntries, createAnswerCache} from './answerCache';
 import type {ReputationService, ReputationState} from './types';
 import {createWatchListDownload} from './watchListDownload';
@@ -19,9 +18,7 @@ import {
 } from './watchListStorage';
 
 /** With the server's build every five minutes, one lost sync still meets a quarter of an hour. */
-const SYNC_EVERY = 4 * MINUTE;
-/** No longer than a check waits, so that the next check never joins a dead request. */
-const LOOKUP_TIME_LIMIT = 3 * SECOND;
+export const SYNC_EVERY = 4 * MINUTE;
 
 const shown = (
   list: HeldWatchList,
@@ -68,10 +65,7 @@ export function createReputation({
   }
 
   async function fetchAnswer(prefix: string): Promise<boolean> {
-    const entries = await server
-      .call('lookup', {prefix}, {timeoutMs: LOOKUP_TIME_LIMIT})
-      .catch(() => null);
-    lookupsUnderWay.delete(prefix);
+    const entries = await server.call('lookup', {prefix}).catch(() => null);
     if (!areEntries(entries)) {
       return false;
     }
@@ -85,7 +79,9 @@ export function createReputation({
   }
 
   function lookUp(prefix: string): Promise<boolean> {
-    const lookup = lookupsUnderWay.get(prefix) ?? fetchAnswer(prefix);
+    const lookup =
+      lookupsUnderWay.get(prefix) ??
+      fetchAnswer(prefix).finally(() => lookupsUnderWay.delete(prefix));
     lookupsUnderWay.set(prefix, lookup);
     return lookup;
   }
@@ -133,7 +129,7 @@ export function createReputation({
       publish();
     },
     start() {
-      lifetime.onWake(() => nextTick(core).then(sync));
+      lifetime.onWake(sync);
       lifetime.every(SYNC_EVERY, sync);
       lifetime.onEnd(
         session.state.subscribe(({account}, before) => {
@@ -149,7 +145,11 @@ export function createReputation({
         return due.length === 0;
       }
       return new Promise(resolve => {
-        const cancelTimer = ports.clock.after(timeoutMs, () => resolve(false));
+        const cancelTimer = ports.clock.after(timeoutMs, () => {
+          // A late reply is still cached, but no later check waits on it.
+          due.forEach(hash => lookupsUnderWay.delete(prefixOf(hash)));
+          resolve(false);
+        });
         void Promise.all(due.map(prefixOf).map(lookUp)).then(outcomes => {
           cancelTimer();
           resolve(outcomes.every(Boolean));
