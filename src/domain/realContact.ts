@@ -26,6 +26,8 @@ interface NameIndex {
 const SHORTEST_NAME = 3;
 /** A shorter name may be an everyday word, or sit inside one: chase, purchase. */
 const DISTINCT_FROM = 8;
+/** DNS allows no more, so a longer label leads nowhere. */
+const LONGEST_LABEL = 63;
 
 /** Scammers write paypa1 and amaz0n. */
 const fold = (text: string): string =>
@@ -175,7 +177,7 @@ export function findImpersonated(
   for (const {host, domain} of strayLinks) {
     const suffixLabels = domain.split('.').length - 1;
     for (const label of host.split('.').slice(0, -suffixLabels)) {
-      const named = namedInLabel(index, label);
+      const named = label.length <= LONGEST_LABEL && namedInLabel(index, label);
       if (named) {
         return named;
       }
