@@ -56,6 +56,9 @@ export function readListings(
   columnNames: ColumnNames = {},
 ): Listings {
   const text = fileText.replace(/\r\n?/g, '\n');
+  if (text.trim() === '') {
+    throw new OperatorError('The file is empty.');
+  }
   const layout = findLayout(text, columnNames);
   const rows = readRows(text, layout.delimiter).filter(
     ({line, cells}) =>
