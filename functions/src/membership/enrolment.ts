@@ -90,10 +90,12 @@ export const joinFamily: Handler<'joinFamily'> = async (
   const {db, now} = context;
   await findInvite(context, caller.userId, code);
   const {roster} = await commitAndErase(context, async transaction => {
-    const [current, invite] = await Promise.all([
-      readPlace(db, caller.userId, transaction),
-      readDocument<Invite>(db, invitePath(code), transaction),
-    ]);
+    const current = await readPlace(db, caller.userId, transaction);
+    const invite = await readDocument<Invite>(
+      db,
+      invitePath(code),
+      transaction,
+    );
     if (
       current &&
       hasPhone(current.roster, caller) &&

@@ -26,15 +26,13 @@ async function readAsAdmin(
 ): Promise<{roster: Roster; open: Invite[]}> {
   const actor = await requireMember(db, caller, transaction);
   requireAdmin(actor);
-  const [roster, unused] = await Promise.all([
-    readRoster(db, actor.familyId, transaction),
-    transaction.get(
-      db
-        .collection(INVITES)
-        .where('familyId', '==', actor.familyId)
-        .where('usedBy', '==', null),
-    ),
-  ]);
+  const roster = await readRoster(db, actor.familyId, transaction);
+  const unused = await transaction.get(
+    db
+      .collection(INVITES)
+      .where('familyId', '==', actor.familyId)
+      .where('usedBy', '==', null),
+  );
   const open = unused.docs
     .map(stored => stored.data() as Invite)
     .filter(

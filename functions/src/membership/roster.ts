@@ -24,11 +24,17 @@ export async function readRoster(
   familyId: string,
   transaction: Transaction,
 ): Promise<Roster> {
-  const [family, members, devices] = await Promise.all([
-    readDocument<Family>(db, familyPaths.family(familyId), transaction),
-    transaction.get(db.collection(familyPaths.members(familyId))),
-    transaction.get(db.collection(familyPaths.devices(familyId))),
-  ]);
+  const family = await readDocument<Family>(
+    db,
+    familyPaths.family(familyId),
+    transaction,
+  );
+  const members = await transaction.get(
+    db.collection(familyPaths.members(familyId)),
+  );
+  const devices = await transaction.get(
+    db.collection(familyPaths.devices(familyId)),
+  );
   if (!family) {
     throw new Refusal('notFound');
   }

@@ -1,7 +1,7 @@
 import {familyPaths} from '@kithbell/contract/family';
 import type {Roster} from '@kithbell/contract/roster';
 import type {Instant} from '@kithbell/contract/vocabulary';
-import type {Transaction} from 'firebase-admin/firestore';
+import {Filter, type Transaction} from 'firebase-admin/firestore';
 import {randomUUID} from 'node:crypto';
 import {eraseMemberAlerts} from '../../alerts/eraseMemberAlerts';
 import {readDocument} from '../../core/access';
@@ -92,12 +92,17 @@ function eraseUser({db}: ServerContext, userId: string): Promise<void> {
     if (await readDocument(db, familyPaths.membership(userId), transaction)) {
       return;
     }
-    const invites = await Promise.all(
-      ['createdBy', 'usedBy'].map(field =>
-        transaction.get(db.collection(INVITES).where(field, '==', userId)),
-      ),
+    const invites = await transaction.get(
+      db
+        .collection(INVITES)
+        .where(
+          Filter.or(
+            Filter.where('createdBy', '==', userId),
+            Filter.where('usedBy', '==', userId),
+          ),
+        ),
     );
-    invites.forEach(found => found.forEach(({ref}) => transaction.delete(ref)));
+    invites.forEach(({ref}) => transaction.delete(ref));
     transaction.delete(db.doc(familyPaths.user(userId)));
   });
 }

@@ -1,3 +1,4 @@
+import {Refusal} from '@kithbell/contract/errors';
 import {
   familyPaths,
   isFaulty,
@@ -25,37 +26,40 @@ function channelsLost(before: Device, now: HealthReport): ProtectedChannel[] {
   );
 }
 
-/** The alert and the new status are one write, so a repeated report finds nothing newly off. */
-export const reportHealth: Handler<'reportHealth'> = (
+export const reportHealth: Handler<'reportHealth'> = async (
   report,
   caller,
   context,
-) =>
-  context.db.runTransaction(async transaction => {
-    const {db, now} = context;
-    const {familyId, memberId, device} = await requireMember(
-      db,
-      caller,
-      transaction,
-    );
-    const lost = channelsLost(device, report);
-    if (lost.length > 0) {
-      const roster = await readRoster(db, familyId, transaction);
-      for (const channel of lost) {
-        raiseHealthAlert(transaction, context, roster, {
-          kind: 'channelOff',
-          memberId,
-          deviceId: device.id,
-          channel,
-        });
-      }
+) => {
+  const {db, now} = context;
+  const {familyId, memberId, device} = await requireMember(db, caller);
+  const path = `${familyPaths.devices(familyId)}/${device.id}`;
+  const health = {
+    ...report,
+    lastSeenAt: now(),
+    silenceDueAt: now() + SILENT_AFTER,
+  };
+
+  // Every phone reports right after a change, and their locks would hold up the family's next one.
+  if (channelsLost(device, report).length === 0) {
+    await db.doc(path).update(health);
+    return;
+  }
+  // The alert and the new status are one write, so a repeated report finds nothing newly off.
+  await db.runTransaction(async transaction => {
+    const roster = await readRoster(db, familyId, transaction);
+    const current = roster.devices.find(({id}) => id === device.id);
+    if (!current) {
+      throw new Refusal('unknownPhone');
     }
-    transaction.update(
-      db.doc(`${familyPaths.devices(familyId)}/${device.id}`),
-      {
-        ...report,
-        lastSeenAt: now(),
-        silenceDueAt: now() + SILENT_AFTER,
-      },
-    );
+    for (const channel of channelsLost(current, report)) {
+      raiseHealthAlert(transaction, context, roster, {
+        kind: 'channelOff',
+        memberId,
+        deviceId: device.id,
+        channel,
+      });
+    }
+    transaction.update(db.doc(path), health);
   });
+};

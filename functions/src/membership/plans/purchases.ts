@@ -42,10 +42,14 @@ export async function changePurchases(
   familyId: string,
   change: (held: Purchase[]) => Purchase[],
 ): Promise<void> {
-  const [family, stored] = await Promise.all([
-    readDocument<Family>(db, familyPaths.family(familyId), transaction),
-    transaction.get(db.collection(PURCHASES).where('familyId', '==', familyId)),
-  ]);
+  const family = await readDocument<Family>(
+    db,
+    familyPaths.family(familyId),
+    transaction,
+  );
+  const stored = await transaction.get(
+    db.collection(PURCHASES).where('familyId', '==', familyId),
+  );
   if (!family) {
     throw new Refusal('notFound');
   }
