@@ -11,6 +11,7 @@ import {
 import {requireMember} from '../core/access';
 import type {Handler} from '../core/types';
 import {requireCurrentKey} from '../keys';
+import {listTransaction} from './listTransaction';
 import {openLists, type ListWriter, type NewEntry} from './listWriter';
 
 interface Edit {
@@ -111,7 +112,7 @@ export const changeLists: Handler<'changeLists'> = async (
   const ids = [...new Set([...add.map(({id}) => id), ...remove])];
   const keyVersions = [...new Set(add.map(({keyVersion}) => keyVersion))];
 
-  return db.runTransaction(async transaction => {
+  return listTransaction(db, async transaction => {
     const [{docs: memberDocuments}] = await Promise.all([
       transaction.get(db.collection(familyPaths.members(familyId))),
       ...keyVersions.map(version =>
@@ -127,7 +128,7 @@ export const changeLists: Handler<'changeLists'> = async (
     }
     const edit: Edit = {
       editor: me,
-      // Read last, so that the head, which every editor needs, is held briefly.
+      // Read last, which leaves another editor the least time to get in first.
       lists: await openLists(db, transaction, familyId, ids),
       members,
       outcome: {added: {}, refused: {}},

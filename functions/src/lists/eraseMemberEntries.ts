@@ -1,5 +1,6 @@
 import {ENTRIES_PER_CALL, listPaths} from '@kithbell/contract/lists';
 import type {ServerContext} from '../core/types';
+import {listTransaction} from './listTransaction';
 import {openLists} from './listWriter';
 
 /**
@@ -19,7 +20,7 @@ export async function eraseMemberEntries(
 
   for (let page = await owned.get(); !page.empty; page = await owned.get()) {
     const ids = page.docs.map(({id}) => id);
-    await db.runTransaction(async transaction => {
+    await listTransaction(db, async transaction => {
       const lists = await openLists(db, transaction, familyId, ids);
       ids.forEach(lists.remove);
       lists.save();

@@ -33,7 +33,7 @@ const emptyHead = (): ListHead => ({
   counts: {blocked: 0, safe: 0, trusted: 0, ownNumber: 0},
 });
 
-/** Reads the family's head and the entries that may change. */
+/** Reads the family's head and the entries that may change, taking no lock. Use it in a `listTransaction`. */
 export async function openLists(
   db: Firestore,
   transaction: Transaction,
@@ -42,7 +42,7 @@ export async function openLists(
 ): Promise<ListWriter> {
   const headReference = db.doc(listPaths.head(familyId));
   const entries = db.collection(listPaths.entries(familyId));
-  const [headSnapshot, ...snapshots] = await transaction.getAll(
+  const [headSnapshot, ...snapshots] = await db.getAll(
     headReference,
     ...entryIds.map(id => entries.doc(id)),
   );
@@ -95,8 +95,11 @@ export async function openLists(
     },
     save() {
       changed.forEach((entry, id) => transaction.set(entries.doc(id), entry));
-      if (changed.size > 0) {
-        transaction.set(headReference, head);
+      const lastUpdateTime = headSnapshot?.updateTime;
+      if (changed.size > 0 && lastUpdateTime) {
+        transaction.update(headReference, {...head}, {lastUpdateTime});
+      } else if (changed.size > 0) {
+        transaction.create(headReference, head);
       }
     },
   };

@@ -6,6 +6,7 @@ import {
 import {requireAdmin, requireMember} from '../core/access';
 import type {Handler} from '../core/types';
 import {requireCurrentKey} from '../keys';
+import {listTransaction} from './listTransaction';
 import {openLists} from './listWriter';
 
 export const resealLists: Handler<'resealLists'> = async (
@@ -18,7 +19,7 @@ export const resealLists: Handler<'resealLists'> = async (
   const {familyId} = admin;
 
   if (entries.length > 0) {
-    await db.runTransaction(async transaction => {
+    await listTransaction(db, async transaction => {
       await requireCurrentKey(db, familyId, keyVersion, transaction);
       const ids = entries.map(({id}) => id);
       const lists = await openLists(db, transaction, familyId, ids);
