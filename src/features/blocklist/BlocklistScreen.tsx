@@ -9,7 +9,7 @@ import {
   TextField,
 } from '../../shared/components';
 import {useDates, useHousehold, useServices} from '../../shared/hooks';
-import {AddEntrySheet} from './AddEntrySheet';
+import {AddEntrySheet} from '../../shared/lists/AddEntrySheet';
 import {EntryRow} from './EntryRow';
 import {findEntries, type ShownList} from './findEntries';
 

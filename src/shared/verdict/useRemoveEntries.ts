@@ -30,11 +30,16 @@ export function useRemoveEntries(): (
     const undos = await Promise.all(entries.map(({id}) => lists.remove(id)));
     const forFamily = entries.some(({owner}) => owner === WHOLE_FAMILY);
     const unblocked = forFamily ? 'unblockedForFamily' : 'unblocked';
+    const outcomes = {
+      blocked: `blocklist.${unblocked}`,
+      safe: 'blocklist.unmarked',
+      trusted: 'family.trusted.removed',
+      ownNumber: 'settings.number.removed',
+    } as const;
     toast({
-      message: t(
-        `blocklist.${first.list === 'safe' ? 'unmarked' : unblocked}`,
-        {subject: formatSubject(first.subject, region)},
-      ),
+      message: t(outcomes[first.list], {
+        subject: formatSubject(first.subject, region),
+      }),
       onUndo: () => restore.run(undos),
     });
   };

@@ -10,23 +10,21 @@ import {
   SwitchRow,
   TextField,
   useToast,
-} from '../../shared/components';
-import {useParsedField} from '../../shared/forms/useField';
-import {
-  useAction,
-  useHousehold,
-  useRegion,
-  useServices,
-} from '../../shared/hooks';
+} from '../components';
+import {useParsedField} from '../forms/useField';
+import {useAction, useHousehold, useRegion, useServices} from '../hooks';
 
 interface Props {
   visible: boolean;
+  /** Whose Blocklist it goes on, when not this member's own. */
+  memberId?: string;
   onClose: () => void;
   onAdded: () => void;
 }
 
 export function AddEntrySheet({
   visible,
+  memberId,
   onClose,
   onAdded,
 }: Props): ReactElement {
@@ -41,7 +39,7 @@ export function AddEntrySheet({
     async () => {
       const subject = field.read();
       if (subject) {
-        await lists.block(subject, forFamily ? WHOLE_FAMILY : undefined);
+        await lists.block(subject, forFamily ? WHOLE_FAMILY : memberId);
         field.props.onChangeText('');
         setForFamily(false);
         toast({

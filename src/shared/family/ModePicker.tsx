@@ -1,0 +1,70 @@
+import {useState, type ReactElement} from 'react';
+import type {Member} from '@kithbell/contract/family';
+import {MODES, type Mode} from '@kithbell/contract/vocabulary';
+import {useTranslation} from 'react-i18next';
+import {ChoiceRow, RowGroup, useConfirm} from '../components';
+import {useAction, useHousehold, useServices} from '../hooks';
+import {deliveryBadge} from '../lists/deliveryBadge';
+import {modeDelivery} from './modeDelivery';
+import {TrustSheet} from './TrustSheet';
+
+/** For the admin. */
+export function ModePicker({member}: {member: Member}): ReactElement {
+  const {t} = useTranslation();
+  const {family} = useServices();
+  const household = useHousehold();
+  const confirm = useConfirm();
+  const [needsNumber, setNeedsNumber] = useState(false);
+  const name = member.displayName;
+  const setMode = useAction((mode: Mode) => family.setMode(member.id, mode));
+
+  const agreesTo = (change: 'enterKid' | 'leaveKid'): Promise<boolean> =>
+    confirm({
+      title: t(`family.mode.${change}.title`, {name}),
+      message: t(`family.mode.${change}.message`, {name}),
+      confirmLabel: t(`family.mode.${change}.yes`),
+    });
+
+  async function choose(mode: Mode): Promise<void> {
+    if (mode === member.mode) {
+      return;
+    }
+    if (mode === 'kid' && member.trustedNumberCount === 0) {
+      return setNeedsNumber(true);
+    }
+    const concernsChild = mode === 'kid' || member.mode === 'kid';
+    if (
+      !concernsChild ||
+      (await agreesTo(mode === 'kid' ? 'enterKid' : 'leaveKid'))
+    ) {
+      setMode.run(mode);
+    }
+  }
+
+  const modes = MODES.filter(mode => mode !== 'kid' || member.role !== 'admin');
+  const delivery = deliveryBadge(t, modeDelivery(household, member));
+  return (
+    <>
+      <RowGroup role="radiogroup" aria-label={t('family.mode.title')}>
+        {modes.map(mode => (
+          <ChoiceRow
+            key={mode}
+            title={t(`family.mode.${mode}.name`)}
+            subtitle={t(`family.mode.${mode}.line`)}
+            selected={mode === member.mode}
+            badge={mode === member.mode ? delivery : undefined}
+            disabled={setMode.busy}
+            onPress={() => choose(mode)}
+          />
+        ))}
+      </RowGroup>
+      <TrustSheet
+        visible={needsNumber}
+        memberId={member.id}
+        intro={t('family.trusted.first', {name})}
+        onClose={() => setNeedsNumber(false)}
+        onTrusted={() => setMode.run('kid')}
+      />
+    </>
+  );
+}
