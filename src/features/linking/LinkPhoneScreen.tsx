@@ -1,0 +1,69 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useAppNavigation, useParams} from '../../navigation/routes';
+import {
+  ActionButton,
+  Button,
+  EmptyState,
+  Screen,
+  Section,
+} from '../../shared/components';
+import {FreshStartNotice} from '../../shared/family/FreshStartNotice';
+import {ModePicker} from '../../shared/family/ModePicker';
+import {useHousehold, useServices} from '../../shared/hooks';
+import {LinkCard} from './LinkCard';
+import {useLinking} from './useLinking';
+
+export function LinkPhoneScreen(): ReactElement {
+  const {t} = useTranslation();
+  const {core, keys} = useServices();
+  const {goBack} = useAppNavigation();
+  const {devices, members, me, isAdmin} = useHousehold();
+  const deviceId =
+    useParams<'LinkPhone'>()?.deviceId ?? core.identity.deviceId();
+  const linking = useLinking(deviceId);
+  const device = devices.find(({id}) => id === deviceId);
+  const member = members.find(({id}) => id === device?.memberId);
+
+  if (!device || !member) {
+    return (
+      <Screen title={t('linking.title')}>
+        <EmptyState
+          icon="device"
+          title={t('linking.gone.title')}
+          message={t('linking.gone.message')}
+        />
+      </Screen>
+    );
+  }
+  const done = <Button label={t('common.continue')} onPress={goBack} />;
+  const later = (
+    <Button variant="quiet" label={t('linking.later')} onPress={goBack} />
+  );
+  const footers = {
+    waiting: later,
+    compare: (
+      <ActionButton
+        variant="filled"
+        icon="check"
+        label={t('linking.compare.match')}
+        action={() => keys.confirmLink(deviceId)}
+      />
+    ),
+    confirmed: later,
+    failed: later,
+    linked: done,
+    needless: done,
+  };
+  return (
+    <Screen title={t('linking.title')} footer={footers[linking.step]}>
+      <LinkCard device={device} {...linking} />
+      {!linking.digits && <FreshStartNotice />}
+      {isAdmin && member.id !== me.id && (
+        <Section title={t('family.mode.titleFor', {name: member.displayName})}>
+          <ModePicker member={member} />
+        </Section>
+      )}
+    </Screen>
+  );
+}
