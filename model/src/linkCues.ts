@@ -4,10 +4,7 @@ import {partsOf} from './linkParts';
 import {standingOf} from './standing';
 import type {Link} from './subjects';
 import type {Word} from './textFeatures';
-import {LINK_TOKEN} from './tokens';
 
-/** Every link also gets a score of its own, so none goes unchecked. */
-const MOST_LINKS_READ = 8;
 const THROW_AWAY_MARGIN = 2;
 const ODD_MARGIN = -0.5;
 const TRACKING_CODE = /^(\w{1,2}\/)?(?=.*\d)\w{4,14}$/;
@@ -16,24 +13,17 @@ export function linkCue(name: string): number {
   return hashOf(`link ${name}`);
 }
 
-/** What a message's links add to its wording, as hashed cues. */
-export function linkCues(
+/** What each kind of link in a message adds to its wording, as hashed cues. A well-known site adds nothing. */
+export function linkCueSets(
   linkWeights: Weights,
   links: readonly Link[],
   words: readonly Word[],
-): number[] {
+): number[][] {
   const wording = words.map(word => word.token);
-  const cues = links
+  const kinds = links
     .filter(link => standingOf(link) !== 'established')
-    .slice(0, MOST_LINKS_READ)
-    .flatMap(link => cuesOf(linkWeights, link, wording));
-  if (cues.length > 0) {
-    return [...new Set(cues)].map(linkCue);
-  }
-  if (links.length > 0) {
-    return [linkCue('established')];
-  }
-  return [linkCue(wording.includes(LINK_TOKEN) ? 'elsewhere' : 'none')];
+    .map(link => cuesOf(linkWeights, link, wording).join());
+  return [...new Set(kinds)].map(kind => kind.split(',').map(linkCue));
 }
 
 function cuesOf(

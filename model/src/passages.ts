@@ -1,6 +1,5 @@
 import {gramScale, marginOf, sumOf, type Weights} from './linear';
 import {cueFeatures, GRAMS_PER_WORD, type Word} from './textFeatures';
-import {LINK_TOKEN} from './tokens';
 
 type Span = [from: number, to: number];
 
@@ -51,5 +50,5 @@ function spansOf(wordCount: number, length: number): Span[] {
 }
 
 function isTelling(word: Word): boolean {
-  return word.cues.length > 0 || word.token === LINK_TOKEN;
+  return word.cues.length > 0;
 }

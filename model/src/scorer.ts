@@ -1,6 +1,6 @@
 import {calibrate, marginOf, type LinearModel, type Weights} from './linear';
 import {readLink} from './linkFeatures';
-import {linkCues} from './linkCues';
+import {linkCueSets} from './linkCues';
 import {isDisguised} from './plainLetters';
 import {isJudgedByName, standingOf} from './standing';
 import type {Link, ModelScorer, Text} from './subjects';
@@ -35,10 +35,13 @@ export function scoreLink(model: LinearModel, link: Link): number {
 export function wordingMargin(
   linkModel: LinearModel,
   textWeights: Weights,
-  {text, links}: Text,
+  message: Text,
 ): number {
-  const words = readWords(text);
-  const cues = linkCues(linkModel, links, words);
-  const margin = worstPassageMargin(textWeights, words, cues);
-  return isDisguised(text) ? margin + DISGUISE_MARGIN : margin;
+  const words = readWords(message);
+  // The wording is read alone and beside each link, so that adding a link can never excuse it.
+  const readings = [[], ...linkCueSets(linkModel, message.links, words)];
+  const margin = Math.max(
+    ...readings.map(cues => worstPassageMargin(textWeights, words, cues)),
+  );
+  return isDisguised(message.text) ? margin + DISGUISE_MARGIN : margin;
 }

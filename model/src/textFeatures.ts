@@ -1,6 +1,7 @@
 import {BAITS, CUES} from './lexicon/cues';
 import {entriesOf, lazy} from './lexicon/lists';
 import {hashOf, mix, type Features} from './linear';
+import type {Text} from './subjects';
 import {stemOf, tokensOf} from './tokens';
 
 export interface Word {
@@ -42,7 +43,7 @@ const phraseTree = lazy(() => {
   return root;
 });
 
-export function readWords(text: string): Word[] {
+export function readWords(text: Text): Word[] {
   const tokens = tokensOf(text);
   const stems = tokens.map(stemOf);
   let previous = 0;

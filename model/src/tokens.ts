@@ -1,11 +1,11 @@
 import {plainLetters} from './plainLetters';
-
-export const LINK_TOKEN = '_link';
+import type {Text} from './subjects';
 
 const PLAIN_WORD = /^[a-z]+$/;
 const LINK_START = /https?:\/\/|www\./;
 const BARE_LINK =
   /[a-z\d]\.([a-z]{2,10}\/[\w?#]|(com|net|org|gov|edu|info|co\.uk|xyz|top)\b)/;
+const NAME_BREAK = /[^\w.-]|\.(?!\w)/;
 const SPACED_PHONE = /\b(\d{3,5})\)? (\d{3,4})[ -]?(\d{3,4})\b/g;
 const EMAIL = /\w@[\w-]+\./;
 const PIECES =
@@ -13,8 +13,21 @@ const PIECES =
 const CURRENCY = /[$£€₹₱]|^(rs|inr|usd|gbp|eur|aud|php|aed|npr)\d*$|^p\d+$/;
 const DIGIT_FOR_LETTER = /^(?=.{4,16}$)[a-z]*([01][a-z]+){1,3}$/;
 
-/** A message's words in plain letters, with links and numbers reduced to their kind. */
-export function tokensOf(text: string): string[] {
+export function mentionsLink(text: string): boolean {
+  return [LINK_START, BARE_LINK].some(link => link.test(text.toLowerCase()));
+}
+
+function isBareLink(chunk: string, hosts: ReadonlySet<string>): boolean {
+  return (
+    BARE_LINK.test(chunk) ||
+    (chunk.includes('.') &&
+      chunk.split(NAME_BREAK).some(name => hosts.has(name)))
+  );
+}
+
+/** A message's words in plain letters, without its links, and with numbers reduced to their kind. */
+export function tokensOf({text, links}: Text): string[] {
+  const hosts = new Set(links.map(link => link.host));
   const tokens: string[] = [];
   for (const chunk of plainLetters(text)
     .replace(/['’`]/g, '')
@@ -27,14 +40,9 @@ export function tokensOf(text: string): string[] {
     const linkAt = chunk.search(LINK_START);
     if (linkAt < 0 && EMAIL.test(chunk)) {
       tokens.push('_email');
-    } else if (linkAt < 0 && BARE_LINK.test(chunk)) {
-      tokens.push(LINK_TOKEN);
-    } else {
+    } else if (linkAt >= 0 || !isBareLink(chunk, hosts)) {
       const wording = linkAt < 0 ? chunk : chunk.slice(0, linkAt);
       wording.match(PIECES)?.forEach(piece => tokens.push(kindOf(piece)));
-      if (linkAt >= 0) {
-        tokens.push(LINK_TOKEN);
-      }
     }
   }
   return tokens;

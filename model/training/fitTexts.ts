@@ -1,7 +1,8 @@
 import {marginOf, type Features, type Weights} from '../src/linear';
-import {linkCue, linkCues} from '../src/linkCues';
+import {linkCue, linkCueSets} from '../src/linkCues';
 import type {Text} from '../src/subjects';
 import {cueFeatures, readWords, type Word} from '../src/textFeatures';
+import {mentionsLink} from '../src/tokens';
 import {fit, type Example, type FitSettings} from './fit';
 import type {Row} from './rows';
 import {WRITTEN} from './written';
@@ -9,6 +10,8 @@ import {WRITTEN} from './written';
 export interface TextExample extends Example {
   /** For a row whose label is doubtful: its wording, as if beside an unknown link. */
   doubted?: Features;
+  /** For a genuine row with a link: its wording alone, which is scored too. */
+  alone?: Features;
 }
 
 export const CHAT_SOURCE = 'uci';
@@ -46,13 +49,17 @@ function importanceOf({isScam, source, type}: Row<Text>): number {
 }
 
 export function textExample(row: Row<Text>, linkWeights: Weights): TextExample {
-  const words = readWords(row.subject.text);
+  const words = readWords(row.subject);
+  const {text, links} = row.subject;
+  // Many public reports have their link cut short.
+  const cues =
+    links.length === 0 && mentionsLink(text)
+      ? [linkCue('elsewhere')]
+      : linkCueSets(linkWeights, links, words).flat();
   const isPublicReport = row.type !== undefined;
   return {
-    features: featuresOf(
-      words,
-      linkCues(linkWeights, row.subject.links, words),
-    ),
+    features: featuresOf(words, cues),
+    alone: !row.isScam && cues.length > 0 ? featuresOf(words, []) : undefined,
     isScam: row.isScam,
     importance: importanceOf(row),
     doubted: isPublicReport
@@ -63,7 +70,13 @@ export function textExample(row: Row<Text>, linkWeights: Weights): TextExample {
 
 /** Fits twice: the surer rows first, to drop the doubted ones that read as genuine. */
 export function fitTexts(examples: readonly TextExample[]): Weights {
-  const surer = examples.filter(example => !example.doubted);
+  const surer = examples
+    .filter(example => !example.doubted)
+    .flatMap(example =>
+      example.alone
+        ? [example, {...example, features: example.alone}]
+        : example,
+    );
   const judge = fit(surer, SETTINGS);
   const ranked = examples
     .flatMap(example =>

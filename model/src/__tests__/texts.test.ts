@@ -111,6 +111,8 @@ test('any text scores from 0 to 1', () => {
 test.each(['2025550143', '202-555-0143', '(202) 555-0143', '202 555 0143'])(
   'reads %s as one phone number',
   number => {
-    expect(tokensOf(`Call ${number}.`)).toEqual(['call', '_phone']);
+    expect(
+      tokensOf({kind: 'text', text: `Call ${number}.`, links: []}),
+    ).toEqual(['call', '_phone']);
   },
 );

@@ -96,7 +96,11 @@ test('adding a link never makes a Scam or Suspicious text milder', () => {
         const before = verdictOn(text(words, sender), world, scorer);
         fc.pre(warns(before));
         const added = `https://${domain}/help`;
-        for (const longer of [`${words} ${added}`, `${added} ${words}`]) {
+        for (const longer of [
+          `${words} ${added}`,
+          `${added} ${words}`,
+          words.replace('. ', `. ${domain} `),
+        ]) {
           const after = verdictOn(text(longer, sender), world, scorer);
           expect(VERDICTS.indexOf(after.verdict)).toBeGreaterThanOrEqual(
             VERDICTS.indexOf(before.verdict),
