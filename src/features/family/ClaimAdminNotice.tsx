@@ -1,0 +1,35 @@
+import type {ReactElement} from 'react';
+import {isAdminAbsent} from '@kithbell/contract/roster';
+import {useTranslation} from 'react-i18next';
+import {Notice, useConfirm} from '../../shared/components';
+import {useAction, useHousehold, useNow, useServices} from '../../shared/hooks';
+
+export function ClaimAdminNotice(): ReactElement | null {
+  const {t} = useTranslation();
+  const {family} = useServices();
+  const household = useHousehold();
+  const confirm = useConfirm();
+  const vacant = isAdminAbsent(household, useNow()) && !household.isAdmin;
+  const claim = useAction(async () => {
+    const agreed = await confirm({
+      title: t('family.claim.confirmTitle'),
+      message: t('family.claim.confirmMessage'),
+      confirmLabel: t('family.claim.action'),
+    });
+    if (agreed) {
+      await family.claimAdmin();
+    }
+  });
+  return vacant ? (
+    <Notice
+      tone="warning"
+      title={t('family.claim.title')}
+      message={t('family.claim.message')}
+      action={{
+        label: t('family.claim.action'),
+        busy: claim.busy,
+        onPress: claim.run,
+      }}
+    />
+  ) : null;
+}
