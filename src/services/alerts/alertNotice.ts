@@ -13,7 +13,7 @@ import type {OpenedAlert} from './sealedParts';
 const SENT_BY_HAND: AlertKind[] = ['question', 'flagged', 'help'];
 const isAboutHealth = oneOf(HEALTH_ALERT_KINDS);
 
-export const asksForAnswer = ({kind}: Alert): boolean =>
+export const asksForAnswer = ({kind}: Pick<Alert, 'kind'>): boolean =>
   SENT_BY_HAND.includes(kind);
 
 export interface News {

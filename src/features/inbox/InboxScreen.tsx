@@ -1,0 +1,93 @@
+import {useMemo, type ReactElement} from 'react';
+import {ALERT_LIFETIME} from '@kithbell/contract/alerts';
+import {DAY} from '@kithbell/contract/time';
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  ListScreen,
+  LoadingState,
+  Section,
+} from '../../shared/components';
+import {OfflineNotice} from '../../shared/family/OfflineNotice';
+import {
+  useAction,
+  useDates,
+  useHousehold,
+  useServices,
+} from '../../shared/hooks';
+import {useNeedsLinking} from '../../shared/hooks/useNeedsLinking';
+import {useOnline} from '../../shared/hooks/useOnline';
+import {AlertRow} from './AlertRow';
+import {inboxItems} from './inboxItems';
+import {UnlinkedNotice} from './UnlinkedNotice';
+
+export function InboxScreen(): ReactElement {
+  const {t} = useTranslation();
+  const inbox = useServices().alerts;
+  const {status, alerts, hasMore} = useStore(inbox.state);
+  const {isKid} = useHousehold();
+  const dates = useDates();
+  const online = useOnline();
+  const missesOthers = useNeedsLinking() && !isKid;
+  const items = useMemo(() => inboxItems(alerts, isKid), [alerts, isKid]);
+  const more = useAction(inbox.loadMore);
+  const reader = isKid ? 'kid' : 'adult';
+  const whenEmpty = {
+    loading: online ? <LoadingState /> : null,
+    ready: hasMore ? null : (
+      <EmptyState
+        icon="inbox"
+        title={t(`inbox.empty.${reader}.title`)}
+        message={t(`inbox.empty.${reader}.message`, {
+          days: ALERT_LIFETIME / DAY,
+        })}
+      />
+    ),
+    error: null,
+  };
+  return (
+    <ListScreen
+      title={t(isKid ? 'common.tabs.Inbox' : 'inbox.title')}
+      header={
+        (missesOthers || !online || status === 'error') && (
+          <>
+            {missesOthers && <UnlinkedNotice />}
+            <OfflineNotice />
+            {online && status === 'error' && (
+              <ErrorState message={t('inbox.error')} onRetry={more.run} />
+            )}
+          </>
+        )
+      }
+      items={items}
+      keyOf={({alert}) => alert.id}
+      renderItem={({alert, opensDay}) => {
+        const row = (
+          <AlertRow alert={alert} time={dates.time(alert.createdAt)} />
+        );
+        return opensDay ? (
+          <Section title={dates.day(alert.createdAt)}>{row}</Section>
+        ) : (
+          row
+        );
+      }}
+      empty={whenEmpty[status]}
+      onEndReached={
+        hasMore && online && !more.error ? () => more.run() : undefined
+      }
+      ListFooterComponent={
+        hasMore ? (
+          <Button
+            variant="quiet"
+            label={t('inbox.older')}
+            busy={more.busy}
+            onPress={more.run}
+          />
+        ) : null
+      }
+    />
+  );
+}

@@ -1,0 +1,18 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useAppNavigation} from '../../navigation/routes';
+import {Row} from '../../shared/components';
+
+export function UnlinkedNotice(): ReactElement {
+  const {t} = useTranslation();
+  const {navigate} = useAppNavigation();
+  return (
+    <Row
+      icon="link"
+      tone="warning"
+      title={t('home.unlinked.title')}
+      subtitle={t('inbox.unlinked')}
+      onPress={() => navigate('LinkPhone')}
+    />
+  );
+}

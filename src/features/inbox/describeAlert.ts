@@ -1,0 +1,33 @@
+import type {TFunction} from 'i18next';
+import type {InboxAlert} from '../../services/alerts/types';
+import {isAboutAnItem} from './alertLook';
+
+export function describeFacts(
+  t: TFunction,
+  {kind, channel, count}: InboxAlert,
+  when: string,
+): string {
+  const facts = [
+    isAboutAnItem(kind) && t(`common.channel.${channel}`),
+    when,
+    count > 1 && t('inbox.repeats', {count}),
+  ];
+  return facts.filter(Boolean).join(' · ');
+}
+
+/** The notification's advice, except where that says to open the app. */
+export function describeAdvice(t: TFunction, {kind}: InboxAlert): string {
+  return kind === 'kidBlock' || kind === 'question' || kind === 'flagged'
+    ? t(`inbox.advice.${kind}`)
+    : t(`alertNotices.advice.${kind}`);
+}
+
+export function describeResolution(
+  t: TFunction,
+  {answer}: InboxAlert,
+  name: string,
+): string {
+  return t(answer ? `alertNotices.answer.${answer}` : 'inbox.resolve.by', {
+    name,
+  });
+}
