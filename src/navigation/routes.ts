@@ -40,6 +40,7 @@ export type StackParams = {
   Tip: {tipId: TipId};
   AlreadyPaid: undefined;
   Settings: undefined;
+  Region: undefined;
   Account: undefined;
 };
 

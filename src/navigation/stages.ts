@@ -2,6 +2,12 @@ import type {ComponentType} from 'react';
 import {ActivityScreen} from '../features/activity/ActivityScreen';
 import {EventDetailScreen} from '../features/activity/EventDetailScreen';
 import {BlocklistScreen} from '../features/blocklist/BlocklistScreen';
+import {InviteScreen} from '../features/family/InviteScreen';
+import {MemberSettingsScreen} from '../features/family/MemberSettingsScreen';
+import {AlertDetailScreen} from '../features/inbox/AlertDetailScreen';
+import {JoinFamilyScreen} from '../features/join/JoinFamilyScreen';
+import {ThisPhoneScreen} from '../features/join/ThisPhoneScreen';
+import {LinkPhoneScreen} from '../features/linking/LinkPhoneScreen';
 import {CreateFamilyScreen} from '../features/onboarding/CreateFamilyScreen';
 import {CreateOrJoinScreen} from '../features/onboarding/CreateOrJoinScreen';
 import {SignInScreen} from '../features/onboarding/SignInScreen';
@@ -9,6 +15,9 @@ import {WelcomeScreen} from '../features/onboarding/WelcomeScreen';
 import {PermissionsScreen} from '../features/permissions/PermissionsScreen';
 import {SetupScreen} from '../features/permissions/SetupScreen';
 import {PlanScreen} from '../features/plan/PlanScreen';
+import {AccountScreen} from '../features/settings/AccountScreen';
+import {RegionScreen} from '../features/settings/RegionScreen';
+import {SettingsScreen} from '../features/settings/SettingsScreen';
 import {AlreadyPaidScreen} from '../features/tips/AlreadyPaidScreen';
 import {TipScreen} from '../features/tips/TipScreen';
 import {TipsScreen} from '../features/tips/TipsScreen';
@@ -31,10 +40,14 @@ export const STAGES: Record<Stage, Screens> = {
   noFamily: {
     CreateOrJoin: () => CreateOrJoinScreen,
     CreateFamily: () => CreateFamilyScreen,
+    JoinFamily: () => JoinFamilyScreen,
   },
-  newPhone: {},
+  newPhone: {
+    ThisPhone: () => ThisPhoneScreen,
+  },
   setup: {
     Setup: () => SetupScreen,
+    LinkPhone: () => LinkPhoneScreen,
   },
   active: {
     Tabs: () => Tabs,
@@ -43,9 +56,16 @@ export const STAGES: Record<Stage, Screens> = {
     Activity: () => ActivityScreen,
     EventDetail: () => EventDetailScreen,
     Blocklist: () => BlocklistScreen,
+    LinkPhone: () => LinkPhoneScreen,
+    Invite: () => InviteScreen,
+    MemberSettings: () => MemberSettingsScreen,
+    AlertDetail: () => AlertDetailScreen,
     Plan: () => PlanScreen,
     Tips: () => TipsScreen,
     Tip: () => TipScreen,
     AlreadyPaid: () => AlreadyPaidScreen,
+    Settings: () => SettingsScreen,
+    Region: () => RegionScreen,
+    Account: () => AccountScreen,
   },
 };
