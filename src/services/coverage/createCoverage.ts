@@ -57,7 +57,9 @@ export function createCoverage(
         notify: granted('notify'),
       },
       channels,
-      alertsWhileClosed,
+      alertsWhileClosed:
+        alertsWhileClosed &&
+        settings.state.getState().notifications.familyAlerts,
       appliedMode,
       appliedListRevision: lists.state.getState().appliedRevision,
     };
@@ -113,7 +115,7 @@ export function createCoverage(
       const inspectSoon = (): void => lifetime.run(inspect);
       lifetime.onEnd(permissions.onChange(inspectSoon));
       lifetime.onEnd(family.state.subscribe(inspectSoon));
-      lifetime.follow(settings.state, ({language}) => language, inspectSoon);
+      lifetime.onEnd(settings.state.subscribe(inspectSoon));
       lifetime.follow(
         lists.state,
         ({activeMode, appliedRevision}) => [activeMode, appliedRevision],

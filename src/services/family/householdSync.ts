@@ -107,10 +107,9 @@ export function createHouseholdSync(
   /** Firestore cannot see a phone's connectivity, and would wait up to a minute before trying again. */
   async function reconnect(): Promise<void> {
     if (network.isOnline() && store.state.getState().phase === 'active') {
-      await disableNetwork(backend.firestore());
-      if (network.isOnline()) {
-        await enableNetwork(backend.firestore());
-      }
+      const db = backend.firestore();
+      // Queued as a pair: two enables in a row make the SDK open a second stream and stall.
+      await Promise.all([disableNetwork(db), enableNetwork(db)]);
     }
   }
 
