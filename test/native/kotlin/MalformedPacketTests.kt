@@ -3,6 +3,7 @@ package com.kithbell.checks
 import com.kithbell.core.dns.DnsFilter
 import com.kithbell.core.dns.HostAnswers
 import com.kithbell.core.dns.UdpPacket
+import com.kithbell.core.dns.refuseConnection
 import com.kithbell.core.dns.setU16
 import kotlin.random.Random
 
@@ -31,6 +32,12 @@ private fun withTrueLengths(
 }
 
 fun Suite.malformedPacketTests() {
+    test("no value of any byte of a TCP opening throws, and a reset is never answered with another") {
+        val damaged = IPV4_OPENING.indices.flatMap { at -> List(256) { IPV4_OPENING.withByte(at, it) } + listOf(IPV4_OPENING.copyOf(at)) }
+        val resets = damaged.mapNotNull(::refuseConnection)
+        check(resets.isNotEmpty()) { "No opening was refused" }
+        assertEquals(0, resets.mapNotNull(::refuseConnection).size)
+    }
     for ((version, query, ipHeader) in listOf(Triple(4, IPV4_QUERY, 20), Triple(6, IPV6_QUERY, 40))) {
         test("IPv$version: nothing throws, every reply is well formed, and a good query is still answered") {
             val random = Random(version)

@@ -10,6 +10,10 @@ val IPV4_QUERY: ByteArray = HexFormat.of().parseHex("4500003d0000400040110000" +
 val IPV6_QUERY: ByteArray =
     HexFormat.of().parseHex("6000000000291140" + "fd6b6974686200000000000000000052" + "fd6b6974686200000000000000000053" + DATAGRAM)
 
+/** A TCP SYN from port 49999 to 853. */
+val IPV4_OPENING: ByteArray =
+    HexFormat.of().parseHex("450000280000400040060000" + "c0000234c0000235" + "c34f0355" + "0000000100000000" + "5002ffff00000000")
+
 fun ByteArray.withByte(
     at: Int,
     value: Int,

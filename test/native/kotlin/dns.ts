@@ -2,7 +2,13 @@ import assert from 'node:assert/strict';
 import * as dns from 'dns-packet';
 import fc from 'fast-check';
 import type {Check} from '../harness';
-import {unwrapReply, wrapQuery, type IpVersion} from './ipPackets';
+import {
+  openConnection,
+  unwrapReply,
+  unwrapReset,
+  wrapQuery,
+  type IpVersion,
+} from './ipPackets';
 import {callKotlin} from './jvm';
 
 const EDNS = {type: 'OPT', name: '.', udpPayloadSize: 1232} as dns.Answer;
@@ -20,7 +26,8 @@ const QUERIES = fc
           fc.constantFrom(
             'login.example.net',
             'xn--arborbank-k75d.example',
-            '_dns.resolver.arpa',
+            '_sip._udp.example.net',
+            'notresolver.arpa',
             'printer',
             LONGEST_NAME,
           ),
@@ -84,6 +91,7 @@ function assertEmptyAnswer(
   assert.deepEqual(reply, dns.encode({type: 'response', id, flags, questions}));
 }
 
+const NOERROR = 0;
 const NXDOMAIN = 3;
 const SERVFAIL = 2;
 
@@ -125,6 +133,55 @@ export const dnsChecks = ([4, 6] as const).flatMap((version): Check[] => [
         assertEmptyAnswer(reply, query, SERVFAIL);
       }
       return `${QUERIES.length} queries`;
+    },
+  },
+  {
+    name: `IPv${version}: a client that asks for another resolver is offered none`,
+    run() {
+      for (const [name, code] of [
+        ['_dns.Resolver.arpa', NOERROR],
+        ['use-application-dns.net', NXDOMAIN],
+      ] as const) {
+        const query: Query = {
+          ...QUERIES[0]!,
+          questions: [{name, type: 'A', class: 'IN'}],
+        };
+        const [result] = callKotlin([
+          [
+            'filter',
+            wrapQuery(version, dns.encode(query)).toString('hex'),
+            'allow',
+            answerTo(query, 0, 1).toString('hex'),
+          ],
+        ]);
+        const [, forwarded, reply] = result!.split('\n');
+        assert.equal(forwarded, '');
+        assertEmptyAnswer(
+          unwrapReply(version, Buffer.from(reply!, 'hex')),
+          query,
+          code,
+        );
+      }
+    },
+  },
+  {
+    name: `IPv${version}: DNS over TCP or TLS is refused at once`,
+    run() {
+      for (const [port, sequence, acknowledged] of [
+        [53, 0x7fffffff, 0x80000000],
+        [853, 0xffffffff, 0],
+      ] as const) {
+        const [result] = callKotlin([
+          [
+            'filter',
+            openConnection(version, port, sequence).toString('hex'),
+            'allow',
+            '',
+          ],
+        ]);
+        const reply = Buffer.from(result!.split('\n')[2]!, 'hex');
+        assert.deepEqual(unwrapReset(version, reply), {port, acknowledged});
+      }
     },
   },
 ]);
