@@ -1,5 +1,6 @@
 package com.kithbell.checks
 
+import com.kithbell.core.dns.Backoff
 import com.kithbell.core.dns.DnsFilter
 import com.kithbell.core.dns.HostAnswers
 
@@ -81,9 +82,20 @@ fun Suite.filterTests() {
             assertEquals(1 to DnsFilter.FAILURE_LIMIT * 2, outages to replies)
         }
     }
+    test("a filter that keeps failing stays closed for longer, and starts over once it has worked for a while") {
+        val backoff = Backoff()
+        var now = 0L
+
+        fun failAfter(minutes: Int): Long {
+            now += minutes * 60_000
+            return backoff.nextPauseMs(now).also { now += it } / 60_000
+        }
+        assertEquals(listOf(1L, 2L, 4L, 8L, 15L, 15L, 1L), listOf(0, 0, 1, 9, 0, 0, 10).map(::failAfter))
+    }
     val notQueries =
         mapOf(
-            "TCP" to IPV4_QUERY.withByte(9, 6),
+            "a TCP reset" to IPV4_OPENING.withByte(33, 0x04),
+            "a TCP acknowledgement" to IPV4_OPENING.withByte(33, 0x12),
             "ICMPv6" to IPV6_QUERY.withByte(6, 58),
             "a fragment" to IPV4_QUERY.withByte(6, 0x20),
             "another port" to IPV4_QUERY.withByte(23, 54),
