@@ -40,6 +40,15 @@ fun Suite.callTests() {
         assertEquals(CallDecision(true), ADULT.decide(setOf(BY_HAND, REPORTED), 1))
     }
     test("starting the process counts against a call's four seconds") {
-        assertEquals(listOf(2_800L, 0L, 4_000L), listOf(1_200L, 4_500L, 60_000L).map(::timeToAnswerCall))
+        assertEquals(listOf(2_800L, 0L), listOf(1_200L, 4_500L).map { timeToAnswerCall(it, callAgeMs = it + 100) })
+    }
+    test("a process that started before the call has all four") {
+        assertEquals(listOf(4_000L, 4_000L), listOf(4_500L, 60_000L).map { timeToAnswerCall(it, callAgeMs = 100) })
+    }
+    test("a call that Android stopped waiting for cannot be answered") {
+        assertEquals(null, timeToAnswerCall(6_000, callAgeMs = 6_100))
+    }
+    test("when the call's age is unknown, only a young process counts as started for it") {
+        assertEquals(listOf(2_800L, 4_000L), listOf(1_200L, 60_000L).map { timeToAnswerCall(it, callAgeMs = null) })
     }
 }

@@ -13,10 +13,7 @@
     <uses-permission android:name="android.permission.REQUEST_IGNORE_BATTERY_OPTIMIZATIONS" />
     <uses-permission android:name="android.permission.WAKE_LOCK" />
 
-    <!-- notifee asks for these for features that Kithbell does not use. -->
-    <uses-permission
-        android:name="android.permission.USE_FULL_SCREEN_INTENT"
-        tools:node="remove" />
+    <!-- notifee asks for this for scheduled notifications, which Kithbell does not use. -->
     <uses-permission
         android:name="android.permission.SCHEDULE_EXACT_ALARM"
         tools:node="remove" />
@@ -29,6 +26,10 @@
         <!-- To learn which app is the default for messages. -->
         <intent>
             <action android:name="android.provider.Telephony.SMS_DELIVER" />
+        </intent>
+        <!-- To learn whether a call's notification comes from the built-in phone app. -->
+        <intent>
+            <action android:name="android.telecom.InCallService" />
         </intent>
     </queries>
 
@@ -103,11 +104,13 @@
             </intent-filter>
         </service>
 
+        <!-- Being a VPN qualifies for systemExempted. Lint knows only the other way, an exact-alarm permission. -->
         <service
             android:name=".web.WebFilterService"
             android:exported="false"
             android:foregroundServiceType="systemExempted|specialUse"
-            android:permission="android.permission.BIND_VPN_SERVICE">
+            android:permission="android.permission.BIND_VPN_SERVICE"
+            tools:ignore="ForegroundServicePermission">
             <intent-filter>
                 <action android:name="android.net.VpnService" />
             </intent-filter>
