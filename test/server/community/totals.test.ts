@@ -86,6 +86,7 @@ test.each([1, 2, 3])(
       unbiased: true,
     });
 
+    const listings = new Set<boolean>();
     for (const steps of rounds) {
       server.clock.advance(31 * DAY);
       await Promise.all(
@@ -120,10 +121,13 @@ test.each([1, 2, 3])(
           scamReports,
           safeReports,
         ]);
+        listings.add(isOnWatchList(shards, hash));
         expect(isOnWatchList(shards, hash)).toBe(
           communityScore({scamReports, safeReports}) >= 0.8,
         );
       }
     }
+    // A mix that never crossed 0.8 would prove nothing about the list.
+    expect(listings).toEqual(new Set([false, true]));
   },
 );
