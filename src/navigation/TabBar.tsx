@@ -48,17 +48,17 @@ export function TabBar({
             style={styles.tab}>
             <View style={[styles.pill, selected && styles.selected]}>
               <Icon name={ICONS[name]} color={color} />
-              {count > 0 && (
-                <View style={styles.badge}>
-                  <Text variant="tab" color="onAccent">
-                    {count > MAX_BADGE ? `${MAX_BADGE}+` : count}
-                  </Text>
-                </View>
-              )}
             </View>
             <Text variant="tab" color={color} center>
               {label}
             </Text>
+            {count > 0 && (
+              <View style={styles.badge}>
+                <Text variant="tab" color="onAccent">
+                  {count > MAX_BADGE ? `${MAX_BADGE}+` : count}
+                </Text>
+              </View>
+            )}
           </Touchable>
         );
       })}
@@ -82,8 +82,8 @@ const useStyles = makeStyles(colors => ({
   selected: {backgroundColor: colors.accentTint},
   badge: {
     position: 'absolute',
-    top: -3,
-    right: 0,
+    top: 3,
+    left: '54%',
     alignItems: 'center',
     minWidth: 20,
     paddingHorizontal: 5,
