@@ -9,6 +9,7 @@ import {
   SCAM_NUMBER,
   UNKNOWN_DOMAIN,
 } from '../../dev/samples/records';
+import {expectUsable} from './support/expectUsable';
 import {expect, test} from './support/fixtures';
 import {
   button,
@@ -171,4 +172,9 @@ test('a child can check and ask for help, and cannot change lists', async ({
   await expect(
     mom.notifications.filter({hasText: /Junior.*help/}),
   ).toBeVisible();
+  await expect(
+    mom.app.getByRole('tab', {name: /Inbox, \d+ new alert/}),
+  ).toBeVisible();
+  await expectUsable(junior, "A child's Home");
+  await expectUsable(mom, 'Home with unread alerts');
 });
