@@ -79,6 +79,15 @@ describe('the alert functions', () => {
     });
   });
 
+  it('count a repeat once, whichever alert its retry names', async () => {
+    const repeat = scam();
+    for (const repeatOf of [id, id, null]) {
+      expect(
+        await callAs(dad)('postAlert', {...repeat, repeatOf}),
+      ).toMatchObject({id, count: 2});
+    }
+  });
+
   it('never replace details', async () => {
     const {ciphertext} = await callAs(dad)('addAlertDetails', {
       id,

@@ -88,6 +88,25 @@ describe('the list functions', () => {
     }
   });
 
+  it('give each of ten simultaneous changes its own revision', async () => {
+    const outcomes = await Promise.all(
+      Array.from({length: 10}, () =>
+        callAs('adult')('changeLists', {add: [entry('blocked', WHOLE_FAMILY)]}),
+      ),
+    );
+    const revisions = outcomes.flatMap(({added}) => Object.values(added));
+    expect(new Set(revisions).size).toBe(10);
+  });
+
+  it('let a removal beat the delayed addition that it overtook', async () => {
+    const late = entry('blocked', WHOLE_FAMILY);
+    await callAs('adult')('changeLists', {remove: [late.id]});
+    expect(await callAs('adult')('changeLists', {add: [late]})).toEqual({
+      added: {},
+      refused: {[late.id]: 'notFound'},
+    });
+  });
+
   it('let nobody overwrite an entry', async () => {
     const {id} = rows(phones.admin, 'trusted')[0]!;
     const forged = {...entry('ownNumber', memberId(phones.child)), id};
