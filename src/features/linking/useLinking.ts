@@ -1,29 +1,41 @@
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect, useEffectEvent, useRef} from 'react';
 import {useStore} from 'zustand';
 import type {LinkAttempt} from '../../services/keys/types';
 import {useAction, useServices, type Action} from '../../shared/hooks';
 
 export interface Linking {
-  /** `needless`: the phone has the key without a comparison, as after a fresh start. */
+  /** `needless`: the phone has the key without this comparison, as after a fresh start. */
   step: LinkAttempt['step'] | 'needless';
   digits: string | null;
   begin: Action<[]>;
 }
 
-/** Joins a phone's comparison as the screen opens. A failed one waits for a person to retry it. */
+/** Joins a phone's comparison once. Only a person may retry, since each attempt gives the server a guess. */
 export function useLinking(deviceId: string): Linking {
-  const {keys} = useServices();
-  const {attempts, unlinkedDeviceIds} = useStore(keys.state);
-  const attempt = attempts[deviceId];
+  const {core, keys} = useServices();
+  const {attempts, linked, unlinkedDeviceIds} = useStore(keys.state);
+  const hasKey =
+    deviceId === core.identity.deviceId()
+      ? linked
+      : !unlinkedDeviceIds.includes(deviceId);
+  const {step: reached = 'waiting', digits = null} = attempts[deviceId] ?? {};
   const step =
-    attempt?.step ??
-    (unlinkedDeviceIds.includes(deviceId) ? 'waiting' : 'needless');
-  const begin = useAction(() => keys.beginLink(deviceId), {inline: true});
-  const onOpen = useEffectEvent(() => {
-    if (step === 'waiting') {
-      begin.run();
+    hasKey && (reached === 'waiting' || reached === 'failed')
+      ? 'needless'
+      : reached;
+  const begun = useRef(false);
+  const begin = useAction(
+    () => {
+      begun.current = true;
+      return keys.beginLink(deviceId);
+    },
+    {inline: true},
+  );
+  const beginByItself = useEffectEvent(begin.run);
+  useEffect(() => {
+    if (step === 'waiting' && !begun.current) {
+      beginByItself();
     }
-  });
-  useEffect(() => onOpen(), [deviceId]);
-  return {step, digits: attempt?.digits ?? null, begin};
+  }, [step]);
+  return {step, digits, begin};
 }
