@@ -7,7 +7,7 @@ import {isAboutAnItem} from './alertLook';
 
 const STATE_LOOK = {
   unsent: {icon: 'clock', tone: 'warning'},
-  new: {icon: 'bullet', tone: 'accent'},
+  new: {icon: 'bell', tone: 'accent'},
   seen: {icon: 'eye', tone: 'neutral'},
   resolved: {icon: 'check', tone: 'good'},
 } as const;

@@ -31,10 +31,12 @@ function AlertDetail({alert}: {alert: InboxAlert}): ReactElement {
   const {isKid, nameOf} = useHousehold();
   const {details, memberId} = alert;
   const name = nameOf(memberId);
+  const actions = !isKid && <AlertActions alert={alert} />;
+  const evidenceFirst = alert.kind === 'question';
   return (
     <>
       <AlertSummary alert={alert} />
-      {!isKid && <AlertActions alert={alert} />}
+      {!evidenceFirst && actions}
       {alert.detailsLocked && (
         <Notice
           icon="lock"
@@ -43,7 +45,8 @@ function AlertDetail({alert}: {alert: InboxAlert}): ReactElement {
           message={t('inbox.details.locked.message')}
         />
       )}
-      {details && <AlertEvidence details={details} />}
+      {details && <AlertEvidence details={details} channel={alert.channel} />}
+      {evidenceFirst && actions}
       {!isKid && (
         <>
           {details?.sender && (

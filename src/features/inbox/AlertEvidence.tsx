@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import type {Channel} from '@kithbell/contract/vocabulary';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {formatSubject} from '../../domain/subjects';
@@ -10,8 +11,10 @@ import {describeReason} from '../../shared/i18n/describeVerdict';
 /** Plain text only: nothing here can be tapped, dialled or opened. */
 export function AlertEvidence({
   details: {sender, domains, reasons},
+  channel,
 }: {
   details: AlertDetails;
+  channel: Channel;
 }): ReactElement {
   const {t} = useTranslation();
   const region = useRegion();
@@ -32,9 +35,11 @@ export function AlertEvidence({
             {describeReason(t, reason)}
           </Point>
         ))}
-        <Point icon="lock" variant="caption">
-          {t('inbox.details.private')}
-        </Point>
+        {(channel === 'sms' || channel === 'manual') && (
+          <Point icon="lock" variant="caption">
+            {t('inbox.details.private')}
+          </Point>
+        )}
       </Card>
     </Section>
   );

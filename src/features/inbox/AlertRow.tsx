@@ -5,10 +5,14 @@ import {useAppNavigation} from '../../navigation/routes';
 import {alertHeadline} from '../../services/alerts/alertHeadline';
 import type {InboxAlert} from '../../services/alerts/types';
 import {Row, Stack, Text} from '../../shared/components';
-import {useHousehold} from '../../shared/hooks';
+import {useHousehold, useRegion} from '../../shared/hooks';
 import {AlertBadges} from './AlertBadges';
 import {alertLook} from './alertLook';
-import {describeFacts, describeResolution} from './describeAlert';
+import {
+  describeFacts,
+  describeResolution,
+  describeSource,
+} from './describeAlert';
 
 interface Props {
   alert: InboxAlert;
@@ -20,6 +24,7 @@ export function AlertRow({alert, time}: Props): ReactElement {
   const {navigate} = useAppNavigation();
   const household = useHousehold();
   const name = household.nameOf(alert.resolvedBy);
+  const source = describeSource(alert, useRegion());
   return (
     <Row
       testID="alert"
@@ -27,6 +32,11 @@ export function AlertRow({alert, time}: Props): ReactElement {
       title={alertHeadline(t, alert, household)}
       subtitle={describeFacts(t, alert, time)}
       onPress={() => navigate('AlertDetail', {alertId: alert.id})}>
+      {source ? (
+        <Text variant="caption" color="body">
+          {source}
+        </Text>
+      ) : null}
       <Stack gap="sm" style={styles.below}>
         <AlertBadges alert={alert} />
         {alert.answer && (
@@ -34,7 +44,9 @@ export function AlertRow({alert, time}: Props): ReactElement {
         )}
         {alert.note ? (
           <Text variant="caption" color="body">
-            {t('inbox.quote', {name, note: alert.note})}
+            {alert.answer
+              ? alert.note
+              : t('inbox.quote', {name, note: alert.note})}
           </Text>
         ) : null}
       </Stack>

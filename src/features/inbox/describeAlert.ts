@@ -1,4 +1,5 @@
 import type {TFunction} from 'i18next';
+import {formatSubject} from '../../domain/subjects';
 import type {InboxAlert} from '../../services/alerts/types';
 import {isAboutAnItem} from './alertLook';
 
@@ -13,6 +14,16 @@ export function describeFacts(
     count > 1 && t('inbox.repeats', {count}),
   ];
   return facts.filter(Boolean).join(' · ');
+}
+
+/** The sender, or else the worst site. */
+export function describeSource(
+  {details}: InboxAlert,
+  region: string,
+): string | undefined {
+  return details?.sender
+    ? formatSubject(details.sender, region)
+    : details?.domains[0];
 }
 
 /** The notification's advice, except where that says to open the app. */
