@@ -1,7 +1,8 @@
 import {prefixOf} from '@kithbell/contract/community';
 import type {Scorer} from '../ports/Scorer';
 import {decide, mayReachChild, type Decision} from './actions';
-import {linkItem, textItem, type Item} from './items';
+import {isLocalHost} from './hosts';
+import {pageItem, textItem, type Item} from './items';
 import {judge} from './judge';
 import type {Evidence} from './judgeSubject';
 import {linkAt} from './links';
@@ -58,10 +59,10 @@ function itemOf(input: SnapshotInput, region: string): Item | null {
     return textItem(input.text, parseSender(input.from, [region]), [region]);
   }
   const link = linkAt(input.url);
-  return link && linkItem(link);
+  return link && !isLocalHost(link.host) ? pageItem(link) : null;
 }
 
-/** The app's offline check, for the iOS extensions. Null for an address that is no web page. */
+/** The app's offline check, for the iOS extensions. Null for an address that is no page on the internet. */
 export function checkWithSnapshot(
   input: SnapshotInput,
   snapshot: ProtectionSnapshot,

@@ -6,9 +6,18 @@ const PARSED_HOST = {extractHostname: false, validateHostname: false};
 const WITH_PRIVATE_SUFFIXES = {...PARSED_HOST, allowPrivateDomains: true};
 /** Real endings that the Public Suffix List leaves out. */
 const RESERVED_ENDINGS = ['example', 'test', 'invalid'];
+/** Names on the home network, and reverse look-ups. */
+const LOCAL_NAME = /^[^.]*$|\.(?:arpa|local|lan|home|internal|localdomain)$/;
+const LOCAL_ADDRESS =
+  /^(?:(?:10|127|169\.254|172\.(?:1[6-9]|2\d|3[01])|192\.168)\.|\[(?:::1\]|f[cd][\da-f]{2}:|fe80:))/;
 
 export function isAddress(host: string): boolean {
   return /^(?:\[.*\]|\d+\.\d+\.\d+\.\d+)$/.test(host);
+}
+
+/** A router, a printer or a hotel's sign-in page: odd addresses that are no site on the internet. */
+export function isLocalHost(host: string): boolean {
+  return (isAddress(host) ? LOCAL_ADDRESS : LOCAL_NAME).test(host);
 }
 
 /** The part of a parsed host that one owner controls. */

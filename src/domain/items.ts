@@ -52,6 +52,11 @@ export function linkItem(link: Link): Item {
   return {...NOTHING, kind: 'link', links: withCarried([link])};
 }
 
+/** A page in a browser. A link that it carries is checked if the browser goes there. */
+export function pageItem(link: Link): Item {
+  return {...NOTHING, kind: 'link', links: [{...link, forwards: false}]};
+}
+
 /** `sender` is null for pasted wording. `regions` is as for `parseSender`. */
 export function textItem(
   wording: string,

@@ -1,5 +1,6 @@
 import {MINUTE} from '@kithbell/contract/time';
-import {linkItem, subjectsOf} from '../../domain/items';
+import {isLocalHost} from '../../domain/hosts';
+import {pageItem, subjectsOf} from '../../domain/items';
 import {judge} from '../../domain/judge';
 import {linkPart} from '../../domain/judgeParts';
 import {hostLink, linkAt, type Link} from '../../domain/links';
@@ -12,8 +13,6 @@ import type {Path} from './path';
 
 /** A browser asks for a stopped site again and again. */
 const SAME_VISIT_FOR = 10 * MINUTE;
-/** Names on the home network, and reverse look-ups. */
-const NOT_A_SITE = /^[^.]*$|\.(?:arpa|local|lan|home|internal|localdomain)$/;
 
 export function filtersWeb({core, family, lists}: Path): boolean {
   return !webFilterLock({
@@ -61,7 +60,7 @@ export function createPages(path: Path): Pages {
     if (verdict !== 'scam') {
       return null;
     }
-    const item = linkItem(link);
+    const item = pageItem(link);
     const needsLookup =
       sources.includes('model') ||
       reputation.onWatchList(await checker.hashOf(site));
@@ -74,7 +73,7 @@ export function createPages(path: Path): Pages {
   async function recordStopped({url, at}: StoppedPage): Promise<void> {
     const link = linkAt(url);
     if (link) {
-      const item = linkItem(link);
+      const item = pageItem(link);
       const evidence = await checker.evidenceFor(subjectsOf(item));
       await recordOnce(link, {
         ...outcomes.decide('web', judge(item, evidence, scorer, true)),
@@ -89,7 +88,7 @@ export function createPages(path: Path): Pages {
   return {
     async screenHost(host) {
       const link = filtersWeb(path) ? hostLink(host) : null;
-      if (!link || NOT_A_SITE.test(link.host)) {
+      if (!link || isLocalHost(link.host)) {
         return 'allow';
       }
       const outcome = await checkSite(link).catch((error: unknown) => {
