@@ -6,10 +6,7 @@ import {onForeground} from './foreground';
 import NativePhone from './specs/NativePhone';
 import {removerOf} from './subscriptions';
 
-/** The link that opened the app is offered again to every new listener. */
-const followedLinks = new Set<string>();
-
-export const handoff: Handoff = {
+export const handoff: Omit<Handoff, 'onAppLink'> = {
   async share(message) {
     await Share.open({message, failOnCancel: false});
   },
@@ -29,18 +26,5 @@ export const handoff: Handoff = {
     }
     void deliver();
     return removerOf(NativePhone.onTextShared(deliver), onForeground(deliver));
-  },
-
-  onAppLink(listener) {
-    function deliver(url: string): void {
-      followedLinks.add(url);
-      listener(url);
-    }
-    void Linking.getInitialURL().then(url => {
-      if (url && !followedLinks.has(url)) {
-        deliver(url);
-      }
-    });
-    return removerOf(Linking.addEventListener('url', ({url}) => deliver(url)));
   },
 };

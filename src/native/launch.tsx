@@ -4,24 +4,17 @@ import app from '../../app.json';
 import {startRuntime, type Runtime} from '../services/runtime';
 import {ConfigProblem} from './ConfigProblem';
 import {createPhonePorts, type EntryPorts} from './phonePorts';
-
-/**
- * Android runs JavaScript's timers in the background only during a headless
- * task. Kotlin starts and ends this one; it has nothing to do but last.
- */
-function registerTimersTask(): void {
-  AppRegistry.registerHeadlessTask(
-    'KithbellTimers',
-    () => () => new Promise(() => {}),
-  );
-}
+import NativeTimers from './specs/NativeTimersAndroid';
+import {createTimers} from './timers';
 
 /** Starts protection at once. The screens load only when one is opened, so a ringing call never waits for them. */
 export function launchApp(
   loadScreens: () => ComponentType<{runtime: Runtime}>,
   ports: EntryPorts,
 ): void {
-  registerTimersTask();
+  if (NativeTimers) {
+    Object.assign(globalThis, createTimers(NativeTimers, clearTimeout));
+  }
   const runtime = startRuntime({...createPhonePorts(), ...ports});
   AppRegistry.registerComponent(app.name, () => {
     const App = loadScreens();

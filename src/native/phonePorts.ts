@@ -3,6 +3,8 @@ import {Platform} from 'react-native';
 import {getManufacturerSync, getModel} from 'react-native-device-info';
 import type {Ports} from '../ports/Ports';
 import {systemClock} from '../services/core/systemClock';
+import {listenForAppLinks} from './appLinks';
+import {callDirectoryOf} from './callDirectory';
 import {handoff} from './handoff';
 import {createNetwork} from './network';
 import {createNotifier} from './notifier';
@@ -20,7 +22,7 @@ export function createPhonePorts(): Omit<Ports, keyof EntryPorts> {
   return {
     clock: systemClock,
     cryptography,
-    handoff,
+    handoff: {...handoff, onAppLink: listenForAppLinks()},
     network: createNetwork(),
     notifier: createNotifier(),
     permissions,
@@ -31,7 +33,10 @@ export function createPhonePorts(): Omit<Ports, keyof EntryPorts> {
       locale: NativePhone.getLocale(),
       simRegions: () => NativePhone.getSimRegions(),
     },
-    screening: createScreening(NativeScreening),
+    screening: createScreening(
+      NativeScreening,
+      Platform.select({ios: callDirectoryOf}),
+    ),
     secrets,
     storage: createAsyncStorage('kithbell'),
     wakeups,

@@ -1,8 +1,13 @@
+import type {CallTable} from '../domain/snapshot';
 import type {IncomingCall, Screening} from '../ports/Screening';
 import type {Spec} from './specs/NativeScreening';
 import {removerOf} from './subscriptions';
 
-export function createScreening(native: Spec): Screening {
+/** `forPlatform` puts a call table in the form that the native side reads. */
+export function createScreening(
+  native: Spec,
+  forPlatform: (table: CallTable) => object = table => table,
+): Screening {
   /** A check that throws lets the item through, without making it wait for its deadline. */
   async function answer(
     eventId: number,
@@ -57,7 +62,8 @@ export function createScreening(native: Spec): Screening {
         notice.title,
         notice.body,
       ),
-    publishCallTable: table => native.publishCallTable(JSON.stringify(table)),
+    publishCallTable: table =>
+      native.publishCallTable(JSON.stringify(forPlatform(table))),
     publishSnapshot: (snapshot, changedShards) =>
       native.publishSnapshot(
         JSON.stringify(snapshot),

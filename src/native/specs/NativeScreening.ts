@@ -55,7 +55,7 @@ export interface Spec extends TurboModule {
     title: string,
     body: string,
   ): Promise<void>;
-  /** A `CallTable` as JSON. */
+  /** As JSON: a `CallTable` on Android, and a `CallDirectory` on iOS. */
   publishCallTable(json: string): Promise<void>;
   /** A `ProtectionSnapshot` as JSON, and the changed shards as a JSON object by index. */
   publishSnapshot(json: string, shardsJson: string): Promise<void>;
