@@ -1,4 +1,5 @@
 import type {Platform} from '@kithbell/contract/vocabulary';
+import {createModelScorer} from '@kithbell/model';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {Runtime} from '../../src/services/runtime';
 import type {Services} from '../../src/services/Services';
@@ -44,7 +45,7 @@ export function createSlot(index: number, locale: string): Slot {
   });
 
   function boot({storageName, system}: SavedPhone): SlotState {
-    const device = createSimulatedPhone(system);
+    const device = createSimulatedPhone(system, {scorer: createModelScorer()});
     const save = (): void =>
       localStorage.setItem(
         key,
@@ -52,6 +53,12 @@ export function createSlot(index: number, locale: string): Slot {
       );
     save();
     device.system.subscribe(save);
+    // The stage always shows the app, as if its owner came straight back from Safari.
+    device.system.subscribe((now, before) => {
+      if (now.stoppedPages.length > before.stoppedPages.length) {
+        void device.wake();
+      }
+    });
     return {device, storageName, bootId: crypto.randomUUID(), runtime: null};
   }
 

@@ -42,10 +42,13 @@ export async function startPhone(
   options: PhoneOptions = {},
 ) {
   const name = randomUUID();
-  const device = createSimulatedPhone({
-    answers: ALL_GRANTED,
-    ...options.system,
-  });
+  const device = createSimulatedPhone(
+    {
+      answers: ALL_GRANTED,
+      ...options.system,
+    },
+    {scorer: options.ports?.scorer, clock: server.clock},
+  );
   const {network, notifier} = device.ports;
   const faults: Faults = {clockErrorMs: 0};
   const storage = new Map<string, string>();

@@ -61,6 +61,7 @@ export function simulatePermissions(
         if (
           now.answers !== before.answers ||
           now.webFilterFault !== before.webFilterFault ||
+          now.snapshot?.webFilter !== before.snapshot?.webFilter ||
           now.work?.webFilter !== before.work?.webFilter ||
           now.work?.stayAwake !== before.work?.stayAwake
         ) {

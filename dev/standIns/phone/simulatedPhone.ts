@@ -1,7 +1,10 @@
 import {createStore} from 'zustand/vanilla';
 import type {NoticeTarget} from '../../../src/ports/Notifier';
 import type {Ports} from '../../../src/ports/Ports';
+import {systemClock} from '../../../src/services/core/systemClock';
+import {createRulesScorer} from '../rulesScorer';
 import {createLaunchSignal, createSignal} from '../signal';
+import {iphoneArrivals, type ExtensionParts} from './iphoneArrivals';
 import {createPrompts, type Prompts} from './prompts';
 import {simulatePermissions} from './simulatedPermissions';
 import {simulateScreening, type Arrivals} from './simulatedScreening';
@@ -36,6 +39,10 @@ export interface SimulatedPhone extends Arrivals {
 /** A phone's operating system, for the preview and the tests. */
 export function createSimulatedPhone(
   saved: Partial<SystemState> = {},
+  {
+    scorer = createRulesScorer(),
+    clock = systemClock,
+  }: Partial<ExtensionParts> = {},
 ): SimulatedPhone {
   const system = createStore<SystemState>(() => ({...NEW_PHONE, ...saved}));
   const prompts = createPrompts();
@@ -55,7 +62,9 @@ export function createSimulatedPhone(
     system.getState().notices.filter(notice => notice.id !== id);
 
   return {
-    ...androidArrivals,
+    ...(platform === 'ios'
+      ? iphoneArrivals(system, {scorer, clock})
+      : androidArrivals),
     system,
     prompts,
     setAirplaneMode: airplaneMode => system.setState({airplaneMode}),
@@ -83,7 +92,9 @@ export function createSimulatedPhone(
         ...(platform === 'ios'
           ? {model: 'iPhone 15', manufacturer: 'Apple'}
           : {model: 'Galaxy A55', manufacturer: 'samsung'}),
-        simRegions: () => system.getState().simRegions,
+        // iOS does not say where a SIM is from.
+        simRegions: () =>
+          platform === 'ios' ? [] : system.getState().simRegions,
       },
       network: {
         isOnline: () => !system.getState().airplaneMode,

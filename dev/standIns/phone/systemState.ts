@@ -66,7 +66,15 @@ export function isGranted(system: System, kind: PermissionKind): boolean {
 }
 
 export function webFilterState(system: System): WebFilterState {
-  const {work, webFilterFault} = system.getState();
+  const {platform, snapshot, work, webFilterFault} = system.getState();
+  if (platform === 'ios') {
+    // Safari's extension goes by the snapshot, and no VPN or DNS setting gets round it.
+    return snapshot?.webFilter &&
+      isGranted(system, 'web') &&
+      webFilterFault !== 'stopped'
+      ? 'running'
+      : 'stopped';
+  }
   return work?.webFilter && isGranted(system, 'web')
     ? (webFilterFault ?? 'running')
     : 'stopped';
