@@ -61,3 +61,8 @@ export function once<Value>(work: () => Value): () => Value {
     return outcome.value;
   };
 }
+
+/** The first group of every match. */
+export function captures(text: string, pattern: RegExp): string[] {
+  return [...text.matchAll(pattern)].map(match => match[1]!);
+}

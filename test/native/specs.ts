@@ -26,7 +26,7 @@ interface ModuleSchema {
 }
 
 /** The native modules as React Native's own parser reads them. */
-export const readSpecs = once((): ModuleSpec[] => {
+export const readAndroidSpecs = once((): ModuleSpec[] => {
   const schemaFile = join(BUILD, 'schema.json');
   mkdirSync(BUILD, {recursive: true});
   runTool('node', [
@@ -49,3 +49,8 @@ export const readSpecs = once((): ModuleSpec[] => {
     })),
   }));
 });
+
+/** The modules that both platforms have. Codegen tells by the name. */
+export function readSpecs(): ModuleSpec[] {
+  return readAndroidSpecs().filter(({file}) => !file.endsWith('Android'));
+}

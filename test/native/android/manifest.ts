@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {basename, dirname} from 'node:path';
-import {filesUnder, read, type Check} from '../harness';
-import {captures, KOTLIN_FILES, MAIN, MANIFEST} from './project';
+import {captures,filesUnder, read, type Check} from '../harness';
+import { KOTLIN_FILES, MAIN, MANIFEST} from './project';
 
 const RESOURCE_FILES = filesUnder(`${MAIN}/res`, '.xml');
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
-import {read, type Check} from '../harness';
+import {captures,read, type Check} from '../harness';
 import {readGenerated} from '../linking';
 import {readSpecs} from '../specs';
-import {captures, KOTLIN_FILES} from './project';
+import { KOTLIN_FILES} from './project';
 
 function sourceWith(text: string): string {
   const file = KOTLIN_FILES.find(({source}) => source.includes(text));

@@ -7,8 +7,3 @@ export const KOTLIN_FILES = filesUnder(`${MAIN}/java`, '.kt').map(path => {
   const source = read(path);
   return {path, source, packageName: /^package (\S+)/m.exec(source)?.[1] ?? ''};
 });
-
-/** The first group of every match. */
-export function captures(text: string, pattern: RegExp): string[] {
-  return [...text.matchAll(pattern)].map(match => match[1]!);
-}
