@@ -144,7 +144,7 @@ export function createHouseholdSync(
     start() {
       lifetime.onWake(catchUp);
       lifetime.onEnd(session.state.subscribe(onSessionChange));
-      lifetime.onEnd(network.onChange(() => lifetime.run(reconnect)));
+      lifetime.onEnd(network.onChange(() => lifetime.after(0, reconnect)));
       lifetime.after(0, followHousehold);
     },
   };
