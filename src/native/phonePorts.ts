@@ -12,6 +12,7 @@ import {permissions} from './permissions';
 import {createScreening} from './screening';
 import NativePhone from './specs/NativePhone';
 import NativeScreening from './specs/NativeScreening';
+import {withAnyNumberOfKeys} from './storage';
 import {cryptography, secrets} from './vault';
 import {wakeups} from './wakeups';
 
@@ -38,7 +39,7 @@ export function createPhonePorts(): Omit<Ports, keyof EntryPorts> {
       Platform.select({ios: callDirectoryOf}),
     ),
     secrets,
-    storage: createAsyncStorage('kithbell'),
+    storage: withAnyNumberOfKeys(createAsyncStorage('kithbell')),
     wakeups,
   };
 }
