@@ -25,10 +25,12 @@ export function createScreening(
   return {
     attach(handlers) {
       const remove = removerOf(
-        native.onCall(({eventId, settled, ...call}) =>
+        native.onCall(({eventId, answerBy, ifLate, settled, ...call}) =>
           answer(eventId, () =>
             handlers.onCall({
               ...call,
+              budgetMs: answerBy - Date.now(),
+              ifLate: (ifLate ?? undefined) as IncomingCall['ifLate'],
               settled: (settled ?? undefined) as IncomingCall['settled'],
             }),
           ),

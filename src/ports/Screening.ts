@@ -16,6 +16,8 @@ export interface IncomingCall extends FromNetwork {
   budgetMs: number;
   /** What the call table did with a call that the app started too late to answer. */
   settled?: 'allow' | 'block';
+  /** What the call table will do with it once `budgetMs` has run out. */
+  ifLate?: 'allow' | 'block';
 }
 
 export interface IncomingText extends FromNetwork {

@@ -7,7 +7,6 @@ const call = {
   regions: ['US'],
   forgedCallerId: false,
   emergency: false,
-  budgetMs: 900,
 };
 
 function attach(handlers: Partial<ScreeningHandlers>) {
@@ -66,7 +65,21 @@ test('a call says whether the call table has answered it already', async () => {
   const {emit} = attach({onCall});
   await emit('call', {...call, eventId: 1, settled: null});
   await emit('call', {...call, eventId: 2, settled: 'allow'});
-  expect(onCall.mock.calls).toEqual([[call], [{...call, settled: 'allow'}]]);
+  expect(onCall.mock.calls).toMatchObject([
+    [{...call, settled: undefined}],
+    [{...call, settled: 'allow'}],
+  ]);
+});
+
+test("a call's wait for JavaScript comes out of its time", async () => {
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(5_600);
+  const onCall = jest.fn(async () => 'block' as const);
+  const {emit} = attach({onCall});
+  await emit('call', {...call, eventId: 1, answerBy: 6_000, ifLate: 'allow'});
+  expect(onCall.mock.calls).toEqual([
+    [{...call, budgetMs: 400, ifLate: 'allow'}],
+  ]);
+  clock.mockRestore();
 });
 
 test('a call rings when its check throws', async () => {

@@ -10,7 +10,10 @@ export type CallEvent = {
   regions: string[];
   forgedCallerId: boolean;
   emergency: boolean;
-  budgetMs: number;
+  /** By the phone's clock, since the event may wait for a busy JavaScript thread. */
+  answerBy: number;
+  /** `allow` or `block`: what the call table does after that. */
+  ifLate: string | null;
   /** `allow` or `block` when time ran out and the call table has answered already. */
   settled: string | null;
 };

@@ -20,6 +20,8 @@ function callerOf(call: IncomingCall, regions: string[]): Sender {
 }
 
 async function checkCall(path: Path, call: IncomingCall): Promise<Outcome> {
+  const {clock} = path.core.ports;
+  const answerBy = clock.now() + call.budgetMs;
   const sender = callerOf(call, regionsOrSetting(call.regions, path.settings));
   const timeLeft = Math.max(0, call.budgetMs - ANSWER_MARGIN_MS);
   const result = await path.checker.check(senderItem(sender), {
@@ -27,7 +29,7 @@ async function checkCall(path: Path, call: IncomingCall): Promise<Outcome> {
   });
   return path.outcomes.decide('call', result, {
     sender,
-    settled: call.settled,
+    settled: call.settled ?? (clock.now() > answerBy ? call.ifLate : undefined),
     inEmergencyWindow: path.emergencyWindow.isOpen(),
   });
 }

@@ -83,6 +83,12 @@ test.each([
     'warned',
     ['12 families reported'],
   ],
+  [
+    SCAM_NUMBER,
+    {budgetMs: -1, ifLate: 'allow' as const},
+    'warned',
+    ['12 families reported'],
+  ],
 ])(
   '%s with %j rings and is recorded as %s',
   async (number, details, action, bodies) => {
@@ -98,6 +104,14 @@ test.each([
     });
   },
 );
+
+test('an answer in time overrules the call table', async () => {
+  expect(
+    await effectsOf(phone, () =>
+      phone.ring(SCAM_NUMBER, {budgetMs: MINUTE, ifLate: 'allow'}),
+    ),
+  ).toMatchObject({answer: 'blocked', events: [{action: 'blocked'}]});
+});
 
 test('an answer is reused for fifteen minutes', async () => {
   const lookups = async () =>
