@@ -15,6 +15,8 @@ export const REGIONS: readonly string[] = getCountries();
 const MAX_WRITTEN_LENGTH = 100;
 const MIN_LOCAL_DIGITS = 6;
 const MAX_LOCAL_DIGITS = 8;
+/** More would be a second number, which must not be dropped unseen. */
+const MAX_EXTENSION_DIGITS = 6;
 
 const DIAL_LINK = /^(?:tel|sms|callto):\/*([^?]*)/i;
 const EXTENSION = /(?:[,;#]|(?:x|ext|extensi[oó]n)[.:=\s]*\d+$)/i;
@@ -30,7 +32,10 @@ function countryOf(region: string): CountryCode | undefined {
 
 function withoutExtension(written: string): string {
   const main = written.split(EXTENSION, 1)[0] ?? '';
-  return digitsOf(main).length >= MIN_LOCAL_DIGITS ? main : written;
+  const hasExtension =
+    digitsOf(main).length >= MIN_LOCAL_DIGITS &&
+    digitsOf(written.slice(main.length)).length <= MAX_EXTENSION_DIGITS;
+  return hasExtension ? main : written;
 }
 
 /** The digits and any plus sign, or null when the text is more than a number. */

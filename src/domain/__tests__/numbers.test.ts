@@ -167,3 +167,12 @@ describe('numbers in a text', () => {
     expect(found('Ring 0491 570 110', 'FR', 'AU')).toEqual([]);
   });
 });
+
+test.each([', ', '; ', ' / '])(
+  'two numbers joined by %j are refused, not read as the first',
+  separator => {
+    expect(parseNumber(`4155550132${separator}4155550133`, 'US')).toEqual({
+      problem: 'invalidNumber',
+    });
+  },
+);

@@ -54,16 +54,19 @@ export function noticeFor(
   const {region} = settings.state.getState();
   const name = describeEventSubject(t, event, region);
   const dates = dateWords(t, language, core.now());
+  const subject =
+    channel === 'web' ? name : t('protectionNotices.from', {name});
+  const [reason = ''] = describeReasons(t, result, dates, region);
   const isBlockedCall = channel === 'call' && action === 'blocked';
   return {
     id,
     title,
     category: isBlockedCall ? 'blockedCalls' : 'warnings',
-    body: t('protectionNotices.body', {
-      subject: channel === 'web' ? name : t('protectionNotices.from', {name}),
-      reason: describeReasons(t, result, dates, region)[0] ?? '',
-      nextStep: describeNextStep(t, result),
-    }),
+    body: [
+      ...(reason.startsWith(name) ? [] : [`${subject}.`]),
+      reason,
+      describeNextStep(t, result),
+    ].join(' '),
     target: {screen: 'event', id},
   };
 }
