@@ -54,7 +54,7 @@ function installForChromium(nativeSide: string, {timeStands = false}: Options): 
   return folder;
 }
 
-export async function withExtension(use: (browser: ExtensionBrowser) => Promise<void>, setUp: Options): Promise<void> {
+export async function withExtension(run: (browser: ExtensionBrowser) => Promise<void>, setUp: Options): Promise<void> {
   const system = createStore<SystemState>(() => ({...NEW_PHONE, snapshot: SNAPSHOT, shards: {...SHARDS}}));
   const answer = simulateSafariHandler(system, Date.now);
   const server = createServer().listen(0, '127.0.0.1').unref();
