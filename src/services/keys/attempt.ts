@@ -4,6 +4,7 @@ import type {KeysContext} from './context';
 import {
   adopted,
   isKeyring,
+  isPinned,
   withLinkedPhone,
   type PhoneIdentity,
 } from './keyring';
@@ -52,7 +53,7 @@ export function createAttempt(
       peer.deviceId === joinerId &&
       isListed(household, peer) &&
       ring !== null &&
-      mayLink(ring, household, core.identity.deviceId(), peer.memberId)
+      mayLink(ring, household, core.identity.deviceId(), peer)
     );
   }
 
@@ -64,7 +65,9 @@ export function createAttempt(
       return;
     }
     const given = await comparison.openConfirmation(sponsor.confirmation);
-    if (!isKeyring(given)) {
+    const peer = comparison.peer();
+    // A sponsor that left itself out would keep the key through its own removal.
+    if (!isKeyring(given) || !peer || !isPinned(given, peer)) {
       return comparison.abandon();
     }
     await vault.update(({ring}) => ({

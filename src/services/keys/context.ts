@@ -1,10 +1,11 @@
 import {Refusal} from '@kithbell/contract/errors';
+import type {Device} from '@kithbell/contract/family';
 import type {KeyNotice} from '@kithbell/contract/keys';
 import type {Core} from '../core/types';
 import type {FamilyService, Household} from '../family/types';
 import type {Keyring} from './keyring';
 import {createRelay, type Relay} from './relay';
-import {isBehind, isNewKeyDue, isSuperseded} from './trust';
+import {isBehind, isNewKeyDue, isSuperseded, mayLink} from './trust';
 import {createVault, type Vault} from './vault';
 
 /** What the parts of the key service share. */
@@ -21,6 +22,7 @@ export interface KeysContext {
   linkedRing(): Keyring | null;
   /** The keyring, if no phone that has gone can hold its newest key. */
   sealingRing(): Keyring | null;
+  maySponsor(phone: Device): boolean;
 }
 
 export function createKeysContext(
@@ -59,6 +61,21 @@ export function createKeysContext(
         throw new Refusal('notMember');
       }
       return current;
+    },
+    maySponsor({id: deviceId, memberId}) {
+      const ring = linkedRing();
+      const current = household();
+      const publicKey = relay.state.getState().links?.get(deviceId)
+        ?.joiner?.publicKey;
+      return (
+        ring !== null &&
+        current !== null &&
+        mayLink(ring, current, core.identity.deviceId(), {
+          deviceId,
+          memberId,
+          publicKey,
+        })
+      );
     },
     sealingRing() {
       const ring = linkedRing();

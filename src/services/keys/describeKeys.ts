@@ -2,7 +2,7 @@ import type {LinkSide} from '@kithbell/contract/keys';
 import type {Household} from '../family/types';
 import type {KeysContext} from './context';
 import {pinOf} from './keyring';
-import {isAdminPhone, mayLink} from './trust';
+import {isAdminPhone} from './trust';
 import type {KeysState, LinkAttempt} from './types';
 import {isFoundingPhone} from './upkeep';
 
@@ -28,7 +28,7 @@ export function describeKeys(
   );
   const unlinkedDeviceIds = unlinked.map(({id}) => id);
   const linkableDeviceIds = unlinked
-    .filter(({memberId}) => ring && mayLink(ring, household, ownId, memberId))
+    .filter(context.maySponsor)
     .map(({id}) => id);
 
   const attempts: KeysState['attempts'] = {};

@@ -96,7 +96,11 @@ export function createGrants(context: KeysContext): Grants {
 
   async function keepOwn(published: Keyring): Promise<void> {
     await vault.update(({ring, proposedLineage}) => {
-      if (published.lineage === proposedLineage) {
+      // The server may have held a fresh start back until there were later keys.
+      if (
+        published.lineage === proposedLineage &&
+        published.newest.version > (ring?.newest.version ?? 0)
+      ) {
         return {
           ring: adopted(ring, published),
           proposedLineage: null,

@@ -60,6 +60,23 @@ export const isKeyring = shapeOf<Keyring>({
 export const pinOf = (ring: Keyring, deviceId: string): Pin | undefined =>
   ring.pins.find(pin => pin.deviceId === deviceId);
 
+export function isPinned(ring: Keyring, phone: PhoneIdentity): boolean {
+  const pin = pinOf(ring, phone.deviceId);
+  return (
+    pin?.memberId === phone.memberId &&
+    pin.publicKey === phone.publicKey &&
+    !ring.removed.includes(phone.deviceId)
+  );
+}
+
+/** A key held ahead of its version would stand in for the one made to shut its maker out. */
+const keysUpTo = (version: number, ring: Keyring | null): Keyring['keys'] =>
+  Object.fromEntries(
+    Object.entries(ring?.keys ?? {}).filter(
+      ([held]) => Number(held) <= version,
+    ),
+  );
+
 /** Trusts only its founder. Keys that the founder held before still open old data. */
 export function freshKeyring(
   lineage: string,
@@ -122,7 +139,7 @@ export function merged(ring: Keyring, other: Keyring): Keyring {
   return withPins(
     {
       ...ring,
-      keys: {...other.keys, ...ring.keys},
+      keys: {...keysUpTo(other.newest.version, other), ...ring.keys},
       newest:
         other.newest.version > ring.newest.version ? other.newest : ring.newest,
       removed: [...new Set([...ring.removed, ...other.removed])],
@@ -137,8 +154,9 @@ export function adopted(before: Keyring | null, given: Keyring): Keyring {
   if (before?.lineage === given.lineage) {
     return merged(before, given);
   }
-  const earlier = Object.entries(before?.keys ?? {}).filter(
-    ([version]) => Number(version) < given.newest.version,
-  );
-  return {...given, keys: {...Object.fromEntries(earlier), ...given.keys}};
+  const {version} = given.newest;
+  return {
+    ...given,
+    keys: {...keysUpTo(version - 1, before), ...keysUpTo(version, given)},
+  };
 }

@@ -5,7 +5,6 @@ import type {Watched} from '../core/types';
 import {createAttempt, type Attempt} from './attempt';
 import {beginComparison} from './comparison';
 import type {KeysContext} from './context';
-import {mayLink} from './trust';
 import type {FamilyKeys, LinkAttempt} from './types';
 import {untilDone} from './untilDone';
 import type {Upkeep} from './upkeep';
@@ -90,15 +89,11 @@ export function createLinking(context: KeysContext, upkeep: Upkeep): Linking {
 
   function requireEntitled(joinerId: string): void {
     const household = context.requireHousehold();
-    const ring = context.linkedRing();
     const joiner = household.devices.find(({id}) => id === joinerId);
-    if (!ring) {
+    if (!context.linkedRing()) {
       throw new Refusal('notLinked');
     }
-    if (
-      joiner &&
-      !mayLink(ring, household, identity.deviceId(), joiner.memberId)
-    ) {
+    if (joiner && !context.maySponsor(joiner)) {
       throw new Refusal('adminOnly');
     }
   }

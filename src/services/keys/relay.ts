@@ -17,6 +17,7 @@ import {
 import {createStore} from 'zustand/vanilla';
 import {keepListening} from '../core/listen';
 import type {Core, Watched} from '../core/types';
+import {isKeyNotice} from './vault';
 
 /** What the server holds for this phone, none of it trusted. Each part is missing until heard. */
 export interface Relayed {
@@ -73,9 +74,11 @@ export function createRelay({ports, lifetime, identity}: Core): Relay {
     const stops = [
       watch<KeyGrant>(ownGrants, grants => ({grants})),
       watch<Link>(collection(db, keyPaths.links(familyId)), links => ({links})),
-      watch<KeyNotice>(notice.parent, notices => ({
-        notice: notices.get(notice.id) ?? null,
-      })),
+      watch<unknown>(notice.parent, notices => {
+        // It is stored with the keyring, which a malformed one would make unreadable.
+        const current = notices.get(notice.id);
+        return {notice: isKeyNotice(current) ? current : null};
+      }),
     ];
     return () => stops.forEach(stop => stop());
   }

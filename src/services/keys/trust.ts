@@ -38,12 +38,16 @@ export const isSuperseded = (
 export const isAdminPhone = (ring: Keyring, deviceId: string): boolean =>
   pinOf(ring, deviceId)?.memberId === ring.admin.memberId;
 
+/** The public key is known once the phone has begun to link. */
+type Joiner = Pick<Pin, 'deviceId' | 'memberId'> &
+  Partial<Pick<Pin, 'publicKey'>>;
+
 /** The admin links any phone. Another adult links their own, and the admin's when the admin has no linked phone left. */
 export function mayLink(
   ring: Keyring,
   household: Household,
   sponsorId: string,
-  memberId: string,
+  {deviceId, memberId, publicKey}: Joiner,
 ): boolean {
   const sponsor = pinOf(ring, sponsorId);
   const adminId = ring.admin.memberId;
@@ -53,13 +57,27 @@ export function mayLink(
   const isChild = household.members.some(
     ({id, mode}) => id === sponsor.memberId && mode === 'kid',
   );
+  // A joiner is pinned before it has the keyring, and must be able to try again.
   const adminHasPhone = ring.pins.some(
-    pin => pin.memberId === adminId && isListed(household, pin),
+    pin =>
+      pin.memberId === adminId &&
+      isListed(household, pin) &&
+      (pin.deviceId !== deviceId || pin.publicKey !== publicKey),
   );
   return (
     !isChild &&
     (memberId === sponsor.memberId || (memberId === adminId && !adminHasPhone))
   );
+}
+
+/** A phone that an adult vouched for can be lost before the admin's next one hears of it, so that no key ever strikes it off. */
+function withoutUnknownAdminPhones(ring: Keyring, renewed: Keyring): Keyring {
+  return {
+    ...ring,
+    pins: ring.pins.filter(
+      ({deviceId}) => !isAdminPhone(ring, deviceId) || pinOf(renewed, deviceId),
+    ),
+  };
 }
 
 /** Takes from another pinned phone's keyring only what that phone is entitled to say. */
@@ -73,20 +91,34 @@ export function withGrant(
   if (offered.lineage !== ring.lineage || offered.removed.includes(senderId)) {
     return ring;
   }
+  const isForAdmin = isAdminPhone(ring, receiverId);
   if (isAdminPhone(ring, senderId)) {
-    return merged(ring, offered);
+    const isNewKey = offered.newest.version > ring.newest.version;
+    return merged(
+      isNewKey && !isForAdmin ? withoutUnknownAdminPhones(ring, offered) : ring,
+      offered,
+    );
   }
+
+  const isAnothers = ({deviceId, memberId}: Pin): boolean =>
+    [
+      pinOf(ring, deviceId),
+      household.devices.find(({id}) => id === deviceId),
+    ].some(known => known && known.memberId !== memberId);
   // A second phone reaches the others through the admin, who must know every
-  // holder of the key in order to shut it out later.
+  // holder of the key in order to shut it out later. The admin's own must be
+  // listed, or an adult could vouch for a phone of theirs and take the role.
+  const isWanted = (pin: Pin): boolean =>
+    pin.memberId === ring.admin.memberId
+      ? !isForAdmin && isListed(household, pin)
+      : isForAdmin;
   return withPins(
     ring,
     offered.pins.filter(
-      ({deviceId, memberId}) =>
-        mayLink(ring, household, senderId, memberId) &&
-        (isAdminPhone(ring, receiverId)
-          ? memberId !== ring.admin.memberId
-          : memberId === ring.admin.memberId) &&
-        (pinOf(ring, deviceId)?.memberId ?? memberId) === memberId,
+      pin =>
+        mayLink(ring, household, senderId, pin) &&
+        isWanted(pin) &&
+        !isAnothers(pin),
     ),
   );
 }

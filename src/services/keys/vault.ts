@@ -30,15 +30,18 @@ export interface Vault {
   update(change: (held: Held) => Partial<Held>): Promise<Held>;
 }
 
+const isCount = (value: unknown): value is number =>
+  Number.isSafeInteger(value);
+
+export const isKeyNotice = shapeOf<KeyNotice>({
+  lineage: isString,
+  version: isCount,
+  departures: isCount,
+});
+
 const isHeld = shapeOf<Held>({
   ring: nullOr(isKeyring),
-  notice: nullOr(
-    shapeOf<KeyNotice>({
-      lineage: isString,
-      version: isNumber,
-      departures: isNumber,
-    }),
-  ),
+  notice: nullOr(isKeyNotice),
   revision: isNumber,
   sent: recordOf(isNumber),
   announced: isNumber,

@@ -1,6 +1,8 @@
-import {keyPaths, type Link} from '@kithbell/contract/keys';
+import {familyPaths} from '@kithbell/contract/family';
+import {grantAddress, keyPaths, type Link} from '@kithbell/contract/keys';
 import {randomUUID} from 'node:crypto';
 import {householdOf, joinFamily} from '../../../dev/familySteps';
+import {webCryptography} from '../../../dev/standIns/webCryptography';
 import type {Keyring} from '../../../src/services/keys/keyring';
 import type {KeysState, LinkAttempt} from '../../../src/services/keys/types';
 import {eventually} from '../../support/eventually';
@@ -56,6 +58,27 @@ export const linkDocument = (server: TestServer, joiner: TestPhone) =>
 
 export const relayedLink = async (server: TestServer, joiner: TestPhone) =>
   ((await linkDocument(server, joiner).get()).data() ?? {}) as Link;
+
+export async function grantDocument(
+  server: TestServer,
+  sender: TestPhone,
+  receiver: TestPhone,
+) {
+  const id = await webCryptography.sha256(
+    grantAddress(idOf(sender), idOf(receiver)),
+  );
+  return server.db.doc(`${keyPaths.grants(familyIdOf(receiver))}/${id}`);
+}
+
+/** Firestore delivers in order, so a phone that has seen a later write has seen the lie. */
+export async function hearAll(server: TestServer, phone: TestPhone) {
+  const name = phone.services.core.newId();
+  await server.db.doc(familyPaths.family(familyIdOf(phone))).update({name});
+  await eventually(() =>
+    expect(householdOf(phone.services).family.name).toBe(name),
+  );
+  await phone.settled();
+}
 
 /** Waits until all seal under one key and open what the others sealed. Returns its version. */
 export const shareOneKey = (phones: TestPhone[]) =>

@@ -1,5 +1,5 @@
 import {familyPaths} from '@kithbell/contract/family';
-import {grantAddress, keyPaths, type LinkRole} from '@kithbell/contract/keys';
+import {keyPaths, type LinkRole} from '@kithbell/contract/keys';
 import {householdOf, linkPhones} from '../../../dev/familySteps';
 import {webCryptography as cryptography} from '../../../dev/standIns/webCryptography';
 import {beginComparison} from '../../../src/services/keys/comparison';
@@ -11,13 +11,14 @@ import {
   type Keyring,
 } from '../../../src/services/keys/keyring';
 import {dumpFirestore} from '../../support/dumpFirestore';
-import {eventually} from '../../support/eventually';
 import {startFamily} from '../../support/family';
 import type {TestPhone} from '../../support/phone';
 import {startServer, type TestServer} from '../../support/server';
 import {
   digitsOn,
   familyIdOf,
+  grantDocument,
+  hearAll,
   idOf,
   joinUnlinked,
   keysOf,
@@ -37,13 +38,6 @@ beforeEach(async () => {
 });
 afterEach(() => server.stop());
 
-async function grantDocument(sender: TestPhone, receiver: TestPhone) {
-  const id = await cryptography.sha256(
-    grantAddress(idOf(sender), idOf(receiver)),
-  );
-  return server.db.doc(`${keyPaths.grants(familyIdOf(receiver))}/${id}`);
-}
-
 async function plantGrant(
   ring: Keyring,
   sender: TestPhone,
@@ -60,23 +54,13 @@ async function plantGrant(
     use,
   );
   await (
-    await grantDocument(sender, receiver)
+    await grantDocument(server, sender, receiver)
   ).set({
     deviceId: idOf(receiver),
     userId: householdOf(receiver.services).me.userId,
     revision: 1,
     wrapped: await cryptography.seal(key, JSON.stringify(ring), use),
   });
-}
-
-/** Firestore delivers in order, so a phone that has seen a later write has seen the lie. */
-async function hearAll(phone: TestPhone) {
-  const name = phone.services.core.newId();
-  await server.db.doc(familyPaths.family(familyIdOf(phone))).update({name});
-  await eventually(() =>
-    expect(householdOf(phone.services).family.name).toBe(name),
-  );
-  await phone.settled();
 }
 
 const privateKeyOf = async (phone: TestPhone) =>
@@ -135,12 +119,12 @@ test('a public key swapped after its commitment fails, and nothing retries by it
   await linkDocument(server, joiner).update({
     'joiner.publicKey': (await cryptography.newKeyPair()).publicKey,
   });
-  await hearAll(admin);
+  await hearAll(server, admin);
   await onEach([admin], 'beginLink', joiner);
   await reachStep([admin, joiner], joiner, 'failed');
 
   await onEach([joiner], 'beginLink', joiner);
-  await hearAll(admin);
+  await hearAll(server, admin);
   const messages = admin.sent.filter(({name}) => name === 'postLinkMessage');
   expect(
     new Set(messages.map(({body}) => JSON.parse(body).message.commitment)).size,
@@ -166,7 +150,7 @@ test('a planted phone is shown as unlinked and is never sent a key', async () =>
   await admin.services.family.removeMember(memberIdOf(leo));
   await reach(rosa, {keyVersion: 2});
   expect(await shareOneKey([admin, rosa])).toBe(2);
-  await hearAll(admin);
+  await hearAll(server, admin);
   expect(
     [...admin.sent, ...rosa.sent].filter(({body}) => body.includes('planted')),
   ).toEqual([]);
@@ -177,7 +161,7 @@ test('a planted phone is shown as unlinked and is never sent a key', async () =>
 
 test('a key and roster planted in the admin’s name are never used', async () => {
   const [admin, rosa] = await startFamily(server, ['Ana', 'Rosa']);
-  await hearAll(admin);
+  await hearAll(server, admin);
   const genuine = ringOf(rosa);
   const {publicKey, privateKey} = await cryptography.newKeyPair();
   const planted = withLinkedPhone(await withPlantedKey(genuine), {
@@ -188,7 +172,7 @@ test('a key and roster planted in the admin’s name are never used', async () =
   await plantGrant(planted, admin, rosa, privateKey);
   await plantGrant(planted, rosa, rosa, privateKey);
   await server.db.doc(keyPaths.notice(familyIdOf(rosa))).update({version: 9});
-  await hearAll(rosa);
+  await hearAll(server, rosa);
   expect(ringOf(rosa)).toEqual(genuine);
   await expect(rosa.services.keys.seal('a', 1)).rejects.toThrow('notLinked');
 
@@ -217,7 +201,7 @@ test('a member whom only the server calls admin can neither link nor issue keys'
   );
   for (const phone of [admin, rosa]) {
     await plantGrant(usurped, leo, phone, await privateKeyOf(leo));
-    await hearAll(phone);
+    await hearAll(server, phone);
     expect(ringOf(phone)).toEqual(ringOf(leo));
   }
 });
@@ -236,12 +220,12 @@ test('replayed grants bring back neither an old key nor a removed phone', async 
   );
   await admin.services.family.removeMember(memberIdOf(leo));
   await reach(rosa, {keyVersion: 2});
-  await hearAll(admin);
+  await hearAll(server, admin);
 
   await Promise.all(past.map(([path, data]) => server.db.doc(path).set(data)));
   for (const phone of [admin, rosa]) {
     await phone.restart();
-    await hearAll(phone);
+    await hearAll(server, phone);
     expect(keysOf(phone).unlinkedDeviceIds).toEqual([leoId]);
   }
   expect(await shareOneKey([admin, rosa])).toBe(2);

@@ -1,8 +1,18 @@
 import {DAY} from '@kithbell/contract/time';
 import {linkPhones} from '../../../dev/familySteps';
+import {eventually} from '../../support/eventually';
 import {startFamily} from '../../support/family';
 import {startServer, type TestServer} from '../../support/server';
-import {idOf, keysOf, reach, shareOneKey, signInElsewhere} from './keySteps';
+import {
+  idOf,
+  keysOf,
+  onEach,
+  reach,
+  reachStep,
+  relayedLink,
+  shareOneKey,
+  signInElsewhere,
+} from './keySteps';
 
 let server: TestServer;
 beforeEach(async () => {
@@ -22,6 +32,37 @@ test('another adult links an admin whose only phone was lost', async () => {
   expect(await shareOneKey([admin, rosa, leo])).toBe(2);
   expect(await admin.services.keys.open('alert/1', old)).toBe('old');
   expect(keysOf(admin).offerFreshStart).toBe(false);
+});
+
+test('linking the admin’s new phone survives lost replies', async () => {
+  const [lost, rosa] = await startFamily(server, ['Ana', 'Rosa'], {free: true});
+  const admin = await signInElsewhere(server, lost, 'replace');
+  let tries = 0;
+  rosa.faults.network = name =>
+    name === 'sendKeyGrants' && tries++ < 3 ? 'loseReply' : undefined;
+  await linkPhones(rosa.services, admin.services);
+  expect(await shareOneKey([admin, rosa])).toBe(2);
+});
+
+test('the admin’s new phone links again after missing the keyring', async () => {
+  const [lost, rosa] = await startFamily(server, ['Ana', 'Rosa'], {free: true});
+  const admin = await signInElsewhere(server, lost, 'replace');
+  await reach(rosa, {linkableDeviceIds: [idOf(admin)]});
+  await onEach([admin, rosa], 'beginLink', admin);
+  await reachStep([admin, rosa], admin, 'compare');
+  await onEach([admin], 'confirmLink', admin);
+  await admin.settled();
+  await admin.restart(async () => {
+    await onEach([rosa], 'confirmLink', admin);
+    await eventually(async () =>
+      expect(
+        (await relayedLink(server, admin)).sponsor?.confirmation,
+      ).toBeTruthy(),
+    );
+  });
+  await reachStep([rosa], admin, 'failed');
+  await linkPhones(rosa.services, admin.services);
+  expect(await shareOneKey([admin, rosa])).toBe(2);
 });
 
 test('a recovered admin starts afresh only when asked, and the others link again', async () => {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import type {Household} from '../../family/types';
 import {
+  adopted,
   freshKeyring,
   merged,
   withAdmin,
@@ -92,6 +93,44 @@ test('an adult vouches for the admin’s new phone only when the old ones have g
   expect(hear(offered, 'rosa1', 'kid1')).toEqual(ring);
   expect(hear(offered, 'rosa1', 'kid1', replaced)).toEqual(offered);
   expect(hear(offered, 'kid1', 'rosa1', replaced)).toEqual(ring);
+});
+
+test('an adult cannot pass a phone of their own off as the admin’s', () => {
+  const offered = withLinkedPhone(ring, {...phone('rosa2'), memberId: 'ana'});
+  for (const household of [
+    listing('rosa1', 'rosa2', 'kid1'),
+    listing('rosa1', 'kid1'),
+  ]) {
+    expect(hear(offered, 'rosa1', 'kid1', household)).toEqual(ring);
+  }
+});
+
+test('an adult cannot claim a relative’s unlinked phone, which no key could then shut out', () => {
+  const offered = withLinkedPhone(ring, {...phone('kid2'), memberId: 'rosa'});
+  const household = listing('ana1', 'rosa1', 'kid1', 'kid2');
+  expect(hear(offered, 'rosa1', 'ana1', household)).toEqual(ring);
+});
+
+test('a lost phone that the admin’s next one never heard of leaves no key due', () => {
+  const household = listing('ana3', 'rosa1', 'kid1');
+  const renewed = withGrant(
+    link(ring, 'ana2', 'ana3'),
+    withNewKey(link(ring, 'ana3'), key(2), ['ana1']),
+    {senderId: 'ana3', receiverId: 'rosa1'},
+    household,
+  );
+  expect(isNewKeyDue(renewed, household)).toBe(false);
+});
+
+test('a key slipped in ahead of its version never replaces the real one', () => {
+  const slipped = {...ring, keys: {...ring.keys, 2: 'known to Rosa'}};
+  for (const before of [null, ring]) {
+    const held = adopted(before, slipped);
+    expect(adopted(held, withNewKey(held, key(2), ['rosa1'])).keys).toEqual({
+      1: 'secret 1',
+      2: 'secret 2',
+    });
+  }
 });
 
 test('two keys of one version that shut out different phones are both unfit', () => {
