@@ -15,10 +15,12 @@ export function eraseDeviceKeys(
   const links = db.collection(keyPaths.links(familyId));
   const grants = db.collection(keyPaths.grants(familyId));
   return db.runTransaction(async transaction => {
-    const [received, sponsored] = await Promise.all([
-      transaction.get(grants.where('deviceId', '==', deviceId)),
-      transaction.get(links.where('sponsor.deviceId', '==', deviceId)),
-    ]);
+    const received = await transaction.get(
+      grants.where('deviceId', '==', deviceId),
+    );
+    const sponsored = await transaction.get(
+      links.where('sponsor.deviceId', '==', deviceId),
+    );
     received.forEach(({ref}) => transaction.delete(ref));
     sponsored.forEach(({ref}) =>
       transaction.update(ref, {sponsor: FieldValue.delete()}),

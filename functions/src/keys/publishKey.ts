@@ -10,16 +10,18 @@ export const publishKey: Handler<'publishKey'> = (input, caller, {db}) =>
   db.runTransaction(async transaction => {
     const admin = await requireMember(db, caller, transaction);
     requireAdmin(admin);
-    const [{current, departures}, phones, received] = await Promise.all([
-      readKeyStanding(db, admin.familyId, transaction),
-      readPhones(db, admin.familyId, transaction),
-      transaction.get(
-        db
-          .collection(keyPaths.grants(admin.familyId))
-          .where('deviceId', '==', admin.device.id)
-          .select('revision'),
-      ),
-    ]);
+    const {current, departures} = await readKeyStanding(
+      db,
+      admin.familyId,
+      transaction,
+    );
+    const phones = await readPhones(db, admin.familyId, transaction);
+    const received = await transaction.get(
+      db
+        .collection(keyPaths.grants(admin.familyId))
+        .where('deviceId', '==', admin.device.id)
+        .select('revision'),
+    );
     const {notice, goneDeviceIds, grants, grantsRead} = input;
     // A phone's last grant may name its successor, and is ignored once that phone is struck off.
     const hasUnread = received.docs.some(

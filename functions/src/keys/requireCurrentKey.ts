@@ -14,10 +14,16 @@ export async function readKeyStanding(
   familyId: string,
   transaction?: Transaction,
 ): Promise<KeyStanding> {
-  const [current, family] = await Promise.all([
-    readDocument<KeyNotice>(db, keyPaths.notice(familyId), transaction),
-    readDocument<Family>(db, familyPaths.family(familyId), transaction),
-  ]);
+  const family = await readDocument<Family>(
+    db,
+    familyPaths.family(familyId),
+    transaction,
+  );
+  const current = await readDocument<KeyNotice>(
+    db,
+    keyPaths.notice(familyId),
+    transaction,
+  );
   return {current, departures: family?.departures};
 }
 
