@@ -24,8 +24,11 @@ async function start(): Promise<void> {
     options: {built: {type: 'boolean', default: false}},
   });
   const ports = chosenPorts(DEV_PORT);
-  console.log('Starting the emulators. This takes about a minute.');
-  await startEmulators(ports, {withFunctions: true});
+  await startEmulators(ports, {
+    withFunctions: true,
+    onLaunch: () =>
+      console.log('Starting the emulators. This takes about a minute.'),
+  });
   const context = openAdminContext(ports);
   await loadSamples(context);
   Object.values(jobs).forEach(job => keepRunning(job, context));

@@ -40,10 +40,11 @@ async function warmFunctions(ports: PortMap): Promise<void> {
 /** They also stop when this process does. */
 export async function startEmulators(
   ports: PortMap,
-  {withFunctions}: {withFunctions: boolean},
+  {withFunctions, onLaunch}: {withFunctions: boolean; onLaunch?(): void},
 ): Promise<Emulators> {
   requireEmulatorPrograms();
   await requireFreePorts(Object.values(ports));
+  onLaunch?.();
   const folder = await prepareWorkFolder(ports, withFunctions);
   const only = withFunctions ? 'auth,firestore,functions' : 'auth,firestore';
 
