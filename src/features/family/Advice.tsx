@@ -18,7 +18,7 @@ export function Advice({
   const styles = useStyles();
   return (
     <View style={styles.advice}>
-      <Text variant="tag" color="warning">
+      <Text variant="tag" color="heading">
         {title}
       </Text>
       <Text variant="caption" color="body">
@@ -52,6 +52,6 @@ const useStyles = makeStyles(colors => ({
     gap: 2,
     padding: space.md,
     borderRadius: radius.md,
-    backgroundColor: colors.warningTint,
+    backgroundColor: colors.inset,
   },
 }));

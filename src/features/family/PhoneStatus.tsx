@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import type {Member} from '@kithbell/contract/family';
 import {useTranslation} from 'react-i18next';
-import {CAPABILITIES} from '../../domain/capabilities';
 import {Badge, Stack, Text} from '../../shared/components';
+import {kidModeGaps} from '../../shared/family/kidModeGaps';
 import {useDates, useServices} from '../../shared/hooks';
 import {CHANNEL_STATUS_LOOK} from '../../shared/verdict/looks';
 import {Advice, ConcernAdvice} from './Advice';
@@ -22,9 +22,7 @@ export function PhoneStatus({
   const {t} = useTranslation();
   const {identity} = useServices().core;
   const dates = useDates();
-  const kidCalls = CAPABILITIES[device.platform].kid.call;
-  const kidGaps =
-    member.mode === 'kid' && !kidCalls.possible ? kidCalls.limits : [];
+  const kidGaps = member.mode === 'kid' ? kidModeGaps([device]) : [];
   const presence =
     device.id === identity.deviceId()
       ? t('family.phone.this')

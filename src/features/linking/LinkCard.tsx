@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import type {Device} from '@kithbell/contract/family';
 import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
 import {
   ActionButton,
   Button,
@@ -10,7 +11,12 @@ import {
   Text,
 } from '../../shared/components';
 import {BigCode} from '../../shared/family/BigCode';
-import {useAnnouncement, useHousehold, useServices} from '../../shared/hooks';
+import {
+  useAction,
+  useAnnouncement,
+  useHousehold,
+  useServices,
+} from '../../shared/hooks';
 import {PhonePair} from './PhonePair';
 import type {Linking} from './useLinking';
 
@@ -42,11 +48,11 @@ export function LinkCard({
   const {t} = useTranslation();
   const {keys} = useServices();
   const {devices, nameOf} = useHousehold();
+  const {offerFreshStart} = useStore(keys.state);
+  const confirm = useAction(() => keys.confirmLink(device.id));
   const instruction = useInstruction(device);
   const hasNoPartner =
-    step === 'waiting' &&
-    devices.length === 1 &&
-    keys.state.getState().offerFreshStart;
+    step === 'waiting' && devices.length === 1 && offerFreshStart;
   const title = t(`linking.${step}.title`);
   const comparing = step === 'compare' || step === 'confirmed';
   useAnnouncement(hasNoPartner ? null : title);
@@ -73,6 +79,14 @@ export function LinkCard({
         <Text variant="caption" center>
           {t('linking.why')}
         </Text>
+      )}
+      {comparing && (
+        <Button
+          icon="check"
+          label={t('linking.compare.match')}
+          busy={step === 'confirmed'}
+          onPress={confirm.run}
+        />
       )}
       {comparing && (
         <ActionButton

@@ -1,13 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppNavigation, useParams} from '../../navigation/routes';
-import {
-  ActionButton,
-  Button,
-  EmptyState,
-  Screen,
-  Section,
-} from '../../shared/components';
+import {Button, EmptyState, Screen, Section} from '../../shared/components';
 import {FreshStartNotice} from '../../shared/family/FreshStartNotice';
 import {ModePicker} from '../../shared/family/ModePicker';
 import {useHousehold, useServices} from '../../shared/hooks';
@@ -16,7 +10,7 @@ import {useLinking} from './useLinking';
 
 export function LinkPhoneScreen(): ReactElement {
   const {t} = useTranslation();
-  const {core, keys} = useServices();
+  const {core} = useServices();
   const {goBack} = useAppNavigation();
   const {devices, members, me, isAdmin} = useHousehold();
   const deviceId =
@@ -36,27 +30,16 @@ export function LinkPhoneScreen(): ReactElement {
       </Screen>
     );
   }
-  const done = <Button label={t('common.continue')} onPress={goBack} />;
-  const later = (
-    <Button variant="quiet" label={t('linking.later')} onPress={goBack} />
+  const finished = linking.step === 'linked' || linking.step === 'needless';
+  const footer = (
+    <Button
+      variant={finished ? 'filled' : 'quiet'}
+      label={t(finished ? 'common.continue' : 'linking.later')}
+      onPress={goBack}
+    />
   );
-  const footers = {
-    waiting: later,
-    compare: (
-      <ActionButton
-        variant="filled"
-        icon="check"
-        label={t('linking.compare.match')}
-        action={() => keys.confirmLink(deviceId)}
-      />
-    ),
-    confirmed: later,
-    failed: later,
-    linked: done,
-    needless: done,
-  };
   return (
-    <Screen title={t('linking.title')} footer={footers[linking.step]}>
+    <Screen title={t('linking.title')} footer={footer}>
       <LinkCard device={device} {...linking} />
       {!linking.digits && <FreshStartNotice />}
       {isAdmin && member.id !== me.id && (

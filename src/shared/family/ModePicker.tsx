@@ -1,10 +1,12 @@
 import {useState, type ReactElement} from 'react';
 import type {Member} from '@kithbell/contract/family';
+import {phonesOf} from '@kithbell/contract/roster';
 import {MODES, type Mode} from '@kithbell/contract/vocabulary';
 import {useTranslation} from 'react-i18next';
-import {ChoiceRow, RowGroup, useConfirm} from '../components';
+import {ChoiceRow, RowGroup, Text, useConfirm} from '../components';
 import {useAction, useHousehold, useServices} from '../hooks';
 import {deliveryBadge} from '../lists/deliveryBadge';
+import {kidModeGaps} from './kidModeGaps';
 import {modeDelivery} from './modeDelivery';
 import {TrustSheet} from './TrustSheet';
 
@@ -42,6 +44,7 @@ export function ModePicker({member}: {member: Member}): ReactElement {
   }
 
   const modes = MODES.filter(mode => mode !== 'kid' || member.role !== 'admin');
+  const kidGaps = kidModeGaps(phonesOf(household, member.id));
   const delivery = deliveryBadge(t, modeDelivery(household, member));
   return (
     <>
@@ -54,8 +57,14 @@ export function ModePicker({member}: {member: Member}): ReactElement {
             selected={mode === member.mode}
             badge={mode === member.mode ? delivery : undefined}
             disabled={setMode.busy}
-            onPress={() => choose(mode)}
-          />
+            onPress={() => choose(mode)}>
+            {mode === 'kid' &&
+              kidGaps.map(limit => (
+                <Text key={limit} variant="tag" color="warning">
+                  {t(`coverage.limit.${limit}.title`)}
+                </Text>
+              ))}
+          </ChoiceRow>
         ))}
       </RowGroup>
       <TrustSheet
