@@ -16,8 +16,9 @@ import {DeviceMeter} from './DeviceMeter';
 
 export function PlanScreen(): ReactElement {
   const {t} = useTranslation();
-  const {family, devices, isKid} = useHousehold();
-  const {subscription, lapsed} = useStore(useServices().plan.state);
+  const {family, devices, isKid, isAdmin} = useHousehold();
+  const {plan} = useServices();
+  const {subscription, lapsed} = useStore(plan.state);
   const dates = useDates();
   const premium = family.planId === 'premium';
   return (
@@ -46,6 +47,15 @@ export function PlanScreen(): ReactElement {
         <PremiumFeatures />
       </Section>
       {!premium && !isKid && <Checkout />}
+      {isAdmin && !plan.onSale && (
+        <Section
+          title={t('plan.familyId.title')}
+          hint={t('plan.familyId.hint')}>
+          <Card>
+            <Text selectable>{family.id}</Text>
+          </Card>
+        </Section>
+      )}
     </Screen>
   );
 }
