@@ -34,6 +34,8 @@ export interface Membership {
   memberId: string;
   role: Role;
   mode: Mode;
+  /** The earliest `signedInAt` of the member's phones; null with none. An earlier sign-in is a removed phone's. */
+  oldestSignIn: Instant | null;
 }
 
 export interface Family {
@@ -108,6 +110,8 @@ export interface Device extends DeviceHealth {
   platform: Platform;
   model: string;
   addedAt: Instant;
+  /** Of the sign-in that added it. Signing in again only gives a later time. */
+  signedInAt: Instant;
   /** When its silence is due to be announced; null once it has been. */
   silenceDueAt: Instant | null;
 }

@@ -11,8 +11,12 @@ service cloud.firestore {
       return get(/databases/$(database)/documents/memberships/$(request.auth.uid)).data;
     }
 
+    // A removed phone keeps its sign-in, so the account alone is not enough.
     function inFamily(familyId) {
-      return request.auth != null && membership().familyId == familyId;
+      return request.auth != null
+        && membership().familyId == familyId
+        && membership().oldestSignIn != null
+        && request.auth.token.auth_time * 1000 >= membership().oldestSignIn;
     }
 
     function isAdult() {

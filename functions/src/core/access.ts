@@ -21,15 +21,24 @@ export async function readDocument<Shape>(
   return snapshot.data() as Shape | undefined;
 }
 
+/** A replaced phone keeps its sign-in and can learn its successor's id, but it signed in earlier. */
+export function isCallersPhone(device: Device, caller: Caller): boolean {
+  return (
+    device.id === caller.deviceId &&
+    device.userId === caller.userId &&
+    device.signedInAt <= caller.signedInAt
+  );
+}
+
 /** The caller must be in a family, on one of their own registered phones. */
 export async function requireMember(
   db: Firestore,
-  {userId, deviceId}: Caller,
+  caller: Caller,
   transaction?: Transaction,
 ): Promise<Actor> {
   const membership = await readDocument<Membership>(
     db,
-    familyPaths.membership(userId),
+    familyPaths.membership(caller.userId),
     transaction,
   );
   if (!membership) {
@@ -37,10 +46,10 @@ export async function requireMember(
   }
   const device = await readDocument<Device>(
     db,
-    `${familyPaths.devices(membership.familyId)}/${deviceId}`,
+    `${familyPaths.devices(membership.familyId)}/${caller.deviceId}`,
     transaction,
   );
-  if (device?.userId !== userId) {
+  if (!device || !isCallersPhone(device, caller)) {
     throw new Refusal('unknownPhone');
   }
   return {...membership, device};

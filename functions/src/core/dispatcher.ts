@@ -1,11 +1,12 @@
 import {calls, type CallInput, type CallName} from '@kithbell/contract/calls';
 import {documentId} from '@kithbell/contract/calls/fields';
 import {Refusal, REFUSAL_STATUS, isRefusal} from '@kithbell/contract/errors';
+import {SECOND} from '@kithbell/contract/time';
 import {DEVICE_HEADER, type Envelope} from '@kithbell/contract/transport';
 import type {IncomingHttpHeaders} from 'node:http';
 import {logFailure} from './logFailure';
 import {createRateLimiter} from './rateLimiter';
-import type {Handlers, ServerContext} from './types';
+import type {Caller, Handlers, ServerContext} from './types';
 
 export interface RawCall {
   name: string;
@@ -38,10 +39,11 @@ export function createDispatcher(
 
   async function authenticate({
     authorization,
-  }: IncomingHttpHeaders): Promise<string> {
+  }: IncomingHttpHeaders): Promise<Omit<Caller, 'deviceId'>> {
     const token = /^Bearer (\S+)$/i.exec(authorization ?? '')?.[1] ?? '';
     try {
-      return (await context.auth.verifyIdToken(token)).uid;
+      const claims = await context.auth.verifyIdToken(token);
+      return {userId: claims.uid, signedInAt: claims.auth_time * SECOND};
     } catch {
       throw new Refusal('unauthenticated');
     }
@@ -52,7 +54,7 @@ export function createDispatcher(
     {headers, body}: RawCall,
   ): Promise<unknown> {
     const {input: schema, perMinute, maxBytes} = calls[name];
-    const userId = await authenticate(headers);
+    const {userId, signedInAt} = await authenticate(headers);
     if (!mayProceed(`${name} ${userId}`, perMinute, context.now())) {
       throw new Refusal('rateLimited');
     }
@@ -63,7 +65,7 @@ export function createDispatcher(
     const input = validated(() => schema.parse(JSON.parse(String(body))));
     return handlers[name](
       input as CallInput<Name>,
-      {userId, deviceId},
+      {userId, signedInAt, deviceId},
       context,
     );
   }

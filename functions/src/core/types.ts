@@ -30,6 +30,8 @@ export interface ServerContext extends ServerOptions {
 export interface Caller {
   /** From the verified ID token. */
   userId: string;
+  /** The token's `auth_time`, which tells one phone's sign-in from a later one. */
+  signedInAt: Instant;
   /** The phone's own claim; `requireMember` checks it. */
   deviceId: string;
 }

@@ -7,22 +7,21 @@ import {
 import type {Roster} from '@kithbell/contract/roster';
 import type {Instant} from '@kithbell/contract/vocabulary';
 import {randomUUID} from 'node:crypto';
+import {isCallersPhone} from '../core/access';
 import type {Caller} from '../core/types';
 import {withPhone} from './rosterRules';
 
 export type Newcomer = Omit<CallInput<'joinFamily'>, 'code'>;
 
 export function hasPhone({devices}: Roster, caller: Caller): boolean {
-  return devices.some(
-    ({id, userId}) => id === caller.deviceId && userId === caller.userId,
-  );
+  return devices.some(device => isCallersPhone(device, caller));
 }
 
 /** Nothing counts as on until the phone itself says so. */
 export function newPhone(
   phone: Newcomer['phone'],
   memberId: string,
-  {userId, deviceId}: Caller,
+  {userId, deviceId, signedInAt}: Caller,
   now: Instant,
 ): Device {
   return {
@@ -31,6 +30,7 @@ export function newPhone(
     memberId,
     userId,
     addedAt: now,
+    signedInAt,
     lastSeenAt: now,
     silenceDueAt: now + SILENT_AFTER,
     pushToken: '',

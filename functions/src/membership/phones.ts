@@ -3,7 +3,12 @@ import {requireAdmin, requireAdult} from '../core/access';
 import type {Handler} from '../core/types';
 import {commitAndErase} from './deletion/erasures';
 import {hasPhone, newPhone} from './newcomers';
-import {changeRoster, readPlace, saveRoster} from './roster';
+import {
+  changeRoster,
+  readPlace,
+  requireStandingSignIn,
+  saveRoster,
+} from './roster';
 import {withoutPhones, withPhone} from './rosterRules';
 
 /** For a member who has signed in by email on a phone that is not yet theirs. */
@@ -18,6 +23,7 @@ export const addPhone: Handler<'addPhone'> = async (
     if (!place) {
       throw new Refusal('notMember');
     }
+    requireStandingSignIn(place, caller);
     const {roster: before, me} = place;
     // A child could otherwise shed Kid mode by replacing the phone that they carry.
     requireAdult(me);

@@ -17,7 +17,7 @@ import {
   remainsOf,
   type Erasure,
 } from './deletion/erasures';
-import {memberOf, settle} from './rosterRules';
+import {memberOf, oldestSignIn, settle} from './rosterRules';
 
 export async function readRoster(
   db: Firestore,
@@ -68,7 +68,18 @@ export async function readPlace(
   return {roster, me: memberOf(roster, membership.memberId)};
 }
 
-function documentsOf({family, members, devices}: Roster): Map<string, object> {
+/** For the calls that take an unregistered phone, which must not be one that was replaced. */
+export function requireStandingSignIn(
+  {roster, me}: Place,
+  caller: Caller,
+): void {
+  if (caller.signedInAt < (oldestSignIn(roster, me.id) ?? 0)) {
+    throw new Refusal('unauthenticated');
+  }
+}
+
+function documentsOf(roster: Roster): Map<string, object> {
+  const {family, members, devices} = roster;
   const familyId = family.id;
   const documents = new Map<string, object>();
   if (members.length > 0) {
@@ -76,7 +87,13 @@ function documentsOf({family, members, devices}: Roster): Map<string, object> {
   }
   for (const member of members) {
     const {id: memberId, role, mode} = member;
-    const mirror: Membership = {familyId, memberId, role, mode};
+    const mirror: Membership = {
+      familyId,
+      memberId,
+      role,
+      mode,
+      oldestSignIn: oldestSignIn(roster, memberId),
+    };
     documents.set(`${familyPaths.members(familyId)}/${memberId}`, member);
     documents.set(familyPaths.membership(member.userId), mirror);
   }

@@ -1,6 +1,7 @@
 import {Refusal} from '@kithbell/contract/errors';
 import type {Device, Member} from '@kithbell/contract/family';
-import {otherAdults, type Roster} from '@kithbell/contract/roster';
+import {otherAdults, phonesOf, type Roster} from '@kithbell/contract/roster';
+import type {Instant} from '@kithbell/contract/vocabulary';
 
 /** Above the device limit, since a member who has signed out has no phone. */
 const MAX_MEMBERS = 20;
@@ -11,6 +12,11 @@ export function memberOf({members}: Roster, memberId: string): Member {
     throw new Refusal('notFound');
   }
   return member;
+}
+
+export function oldestSignIn(roster: Roster, memberId: string): Instant | null {
+  const times = phonesOf(roster, memberId).map(phone => phone.signedInAt);
+  return times.length > 0 ? Math.min(...times) : null;
 }
 
 export function withMemberChanged(

@@ -50,6 +50,7 @@ const isDevice = shapeOf<Device>({
   platform: oneOf(PLATFORMS),
   model: isString,
   addedAt: isNumber,
+  signedInAt: isNumber,
   silenceDueAt: nullOr(isNumber),
   pushToken: isString,
   lastSeenAt: isNumber,

@@ -113,13 +113,19 @@ export async function joinUnlinked(
   return joiner;
 }
 
+export async function addEmail(phone: TestPhone) {
+  const login = [`${randomUUID()}@example.com`, 'a long password'] as const;
+  await phone.services.session.addEmail(...login);
+  return login;
+}
+
 export async function signInElsewhere(
   server: TestServer,
   first: TestPhone,
   how: 'add' | 'replace',
+  login?: readonly [string, string],
 ) {
-  const login = [`${randomUUID()}@example.com`, 'a long password'] as const;
-  await first.services.session.addEmail(...login);
+  login ??= await addEmail(first);
   const replacedId = how === 'replace' ? idOf(first) : null;
   if (replacedId) {
     await first.stop();

@@ -1,11 +1,15 @@
 import {initializeTestEnvironment} from '@firebase/rules-unit-testing';
 import {familyPaths, type Membership} from '@kithbell/contract/family';
+import {SECOND} from '@kithbell/contract/time';
 import {setLogLevel} from 'firebase/firestore';
 import {LOOPBACK} from '../../../dev/emulatorAddress';
 import {startServer} from '../../support/server';
 import {ALLOWED, CALLERS, type Caller} from './expectations';
 
 export type Rules = Awaited<ReturnType<typeof startRules>>;
+
+/** In seconds, as in a token. */
+const SIGN_IN_TIME = 1_800_000_000;
 
 const PLACES = {
   stranger: {familyId: 'elsewhere', role: 'admin', mode: 'full'},
@@ -46,7 +50,11 @@ export async function startRules() {
     batch.set(server.db.doc(path), about('owner'));
   }
   for (const [userId, place] of Object.entries(PLACES)) {
-    const membership: Membership = {...place, memberId: `${userId}-member`};
+    const membership: Membership = {
+      ...place,
+      memberId: `${userId}-member`,
+      oldestSignIn: SIGN_IN_TIME * SECOND,
+    };
     batch.set(server.db.doc(familyPaths.membership(userId)), membership);
   }
   await batch.commit();
@@ -56,7 +64,7 @@ export async function startRules() {
       caller,
       (caller === 'signedOut'
         ? environment.unauthenticatedContext()
-        : environment.authenticatedContext(caller)
+        : environment.authenticatedContext(caller, {auth_time: SIGN_IN_TIME})
       ).firestore(),
     ]),
   );

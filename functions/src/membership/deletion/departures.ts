@@ -7,7 +7,13 @@ import {raiseHealthAlert} from '../../alerts/healthAlert';
 import {requireAdult} from '../../core/access';
 import type {Handler, ServerContext} from '../../core/types';
 import {hasPhone} from '../newcomers';
-import {changeRoster, readPlace, saveRoster, type Place} from '../roster';
+import {
+  changeRoster,
+  readPlace,
+  requireStandingSignIn,
+  saveRoster,
+  type Place,
+} from '../roster';
 import {withMemberChanged, withoutMember, withoutPhones} from '../rosterRules';
 import {commitAndErase, oweErasure, type Erasure} from './erasures';
 
@@ -48,11 +54,15 @@ export const leaveFamily: Handler<'leaveFamily'> = async (
 /** Works from any phone: the right to be forgotten must not wait on a free slot. */
 export const requestDeletion: Handler<'requestDeletion'> = async (
   _input,
-  {userId},
+  caller,
   context,
 ) => {
+  const {userId} = caller;
   await commitAndErase(context, async transaction => {
     const place = await readPlace(context.db, userId, transaction);
+    if (place) {
+      requireStandingSignIn(place, caller);
+    }
     return deleteAccount(context, transaction, userId, place);
   });
 };
