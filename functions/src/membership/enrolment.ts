@@ -75,6 +75,9 @@ function withMemberMoved(
   caller: Caller,
   now: Instant,
 ): Roster {
+  if (!roster.members.some(({id}) => id === memberId)) {
+    throw new Refusal('codeUnknown');
+  }
   const moved = withMemberChanged(roster, memberId, {userId: caller.userId});
   return withoutPhones(
     withPhone(moved, newPhone(phone, memberId, caller, now)),

@@ -171,6 +171,20 @@ describe('an invite', () => {
     await expect(newCode(admin, admin.memberId)).rejects.toThrow('notAllowed');
   });
 
+  test('goes with the member that it was for, even before the clean-up', async () => {
+    const admin = await newAdmin(server);
+    const {memberId} = await newAdult(server, admin);
+    const code = await newCode(admin, memberId);
+    const stored = await server.db.doc(`invites/${code}`).get();
+    await admin.call('removeMember', {memberId});
+    expect(await admin.call('listInvites', {})).toEqual([]);
+
+    await stored.ref.set(stored.data()!);
+    await expect(join(await newAccount(server), code)).rejects.toThrow(
+      'codeUnknown',
+    );
+  });
+
   test("cannot be used to take over another phone's record", async () => {
     const admin = await newAdmin(server);
     const account = await newAccount(server);

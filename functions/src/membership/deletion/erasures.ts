@@ -81,6 +81,9 @@ async function eraseFromFamily(
     await eraseDeviceKeys(context, id, deviceId);
   }
   for (const memberId of memberIds) {
+    await deleteMatching(
+      db.collection(INVITES).where('replaceMemberId', '==', memberId),
+    );
     await eraseMemberAlerts(context, id, memberId);
     await eraseMemberEntries(context, id, memberId);
   }
