@@ -8,7 +8,7 @@ import type {Caller, Handler, Job, ServerContext} from '../core/types';
 import {deleteMatching} from './deletion/deleteMatching';
 import {isHonoured, newInviteCode} from './inviteCodes';
 import {CODE_GUESSES, invitePath, INVITES, type Invite} from './records';
-import {readRoster} from './roster';
+import {requirePlace} from './roster';
 import {memberOf} from './rosterRules';
 
 const MAX_OPEN_INVITES = 20;
@@ -24,13 +24,12 @@ async function readAsAdmin(
   caller: Caller,
   transaction: Transaction,
 ): Promise<{roster: Roster; open: Invite[]}> {
-  const actor = await requireMember(db, caller, transaction);
-  requireAdmin(actor);
-  const roster = await readRoster(db, actor.familyId, transaction);
+  const {roster, me} = await requirePlace(db, caller, transaction);
+  requireAdmin(me);
   const unused = await transaction.get(
     db
       .collection(INVITES)
-      .where('familyId', '==', actor.familyId)
+      .where('familyId', '==', me.familyId)
       .where('usedBy', '==', null),
   );
   const open = unused.docs

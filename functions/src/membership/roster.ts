@@ -9,7 +9,7 @@ import {
 import {inOrder, type Roster} from '@kithbell/contract/roster';
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
 import {isDeepStrictEqual} from 'node:util';
-import {readDocument, requireMember} from '../core/access';
+import {readDocument} from '../core/access';
 import type {Caller, Handler, ServerContext} from '../core/types';
 import {
   commitAndErase,
@@ -17,6 +17,7 @@ import {
   remainsOf,
   type Erasure,
 } from './deletion/erasures';
+import {hasPhone} from './newcomers';
 import {memberOf, oldestSignIn, settle} from './rosterRules';
 
 export async function readRoster(
@@ -66,6 +67,25 @@ export async function readPlace(
   }
   const roster = await readRoster(db, membership.familyId, transaction);
   return {roster, me: memberOf(roster, membership.memberId)};
+}
+
+/**
+ * The caller's place, on one of their own phones. Reading that phone's document
+ * before the roster would deadlock with a health report that came in between.
+ */
+export async function requirePlace(
+  db: Firestore,
+  caller: Caller,
+  transaction: Transaction,
+): Promise<Place> {
+  const place = await readPlace(db, caller.userId, transaction);
+  if (!place) {
+    throw new Refusal('notMember');
+  }
+  if (!hasPhone(place.roster, caller)) {
+    throw new Refusal('unknownPhone');
+  }
+  return place;
 }
 
 /** For the calls that take an unregistered phone, which must not be one that was replaced. */
@@ -141,9 +161,7 @@ export async function changeRoster(
 ): Promise<Roster> {
   const {db} = context;
   const {roster} = await commitAndErase(context, async transaction => {
-    const actor = await requireMember(db, caller, transaction);
-    const before = await readRoster(db, actor.familyId, transaction);
-    const me = memberOf(before, actor.memberId);
+    const {roster: before, me} = await requirePlace(db, caller, transaction);
     return saveRoster(
       context,
       transaction,
