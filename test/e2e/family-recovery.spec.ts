@@ -14,14 +14,7 @@ import {
 } from './support/familySteps';
 import {expect, test} from './support/fixtures';
 import type {PreviewPhone} from './support/previewPhone';
-import {
-  allowEverything,
-  button,
-  openTab,
-  part,
-  shown,
-  tap,
-} from './support/steps';
+import {allowEverything, button, openTab, part, tap} from './support/steps';
 
 async function recoverOnNewPhone(phone: PreviewPhone) {
   const email = await addEmail(phone);

@@ -95,6 +95,11 @@ export function LinkCard({
           action={() => keys.rejectLink(device.id)}
         />
       )}
+      {comparing && (
+        <Text variant="caption" center>
+          {t('linking.compare.noDigits', {instruction})}
+        </Text>
+      )}
       {step === 'failed' && !begin.error && (
         <Button
           icon="refresh"

@@ -35,6 +35,8 @@ export function BigCode({code, testID}: Props): ReactElement {
 const useStyles = makeStyles(colors => ({
   plate: {
     paddingVertical: space.lg,
+    paddingHorizontal: space.sm,
+    rowGap: 0,
     borderRadius: radius.md,
     backgroundColor: colors.accentTint,
   },

@@ -37,9 +37,10 @@ export function CallMember({memberId, variant}: Props): ReactElement {
         label={t('inbox.call')}
         action={() => core.ports.handoff.dial(number)}
       />
-      <Text
-        variant="caption"
-        center>{`${name} · ${formatNumber(number, region)}`}</Text>
+      <Stack row wrap center gap="xs">
+        <Text variant="tag">{name}</Text>
+        <Text variant="caption">{formatNumber(number, region)}</Text>
+      </Stack>
     </Stack>
   );
 }
