@@ -13,8 +13,10 @@ import {keepListening} from '../core/listen';
 import type {Core} from '../core/types';
 
 const HEARD_THROUGH = 'alerts/heardThrough';
-/** A change is dated before it commits, so a slow one can land behind a later one. */
-const OVERLAP = 5 * MINUTE;
+/** A change is dated just before it commits, so a slow one can land behind a later one. A function has a minute at most. */
+const OVERLAP = MINUTE;
+/** Past this the listener starts afresh, so that reconnecting never fetches weeks of old changes. */
+const MAX_OLD_CHANGES = 5;
 
 export interface AlertScope {
   familyId: string;
@@ -56,25 +58,44 @@ export function createAlertListener(
     }
   }
 
+  function listen({
+    familyId,
+    onlyMemberId,
+    phoneAddedAt,
+  }: AlertScope): () => void {
+    const readable = query(
+      collection(ports.backend.firestore(), alertsPath(familyId)),
+      ...(onlyMemberId ? [where('memberId', '==', onlyMemberId)] : []),
+    );
+    const since = (): Instant => Math.max(heardThrough, phoneAddedAt) - OVERLAP;
+
+    function onChange(snapshot: QuerySnapshot): void {
+      lifetime.run(() => take(snapshot));
+      const old = snapshot.docs.filter(
+        each => each.get('updatedAt') <= since(),
+      );
+      if (old.length > MAX_OLD_CHANGES) {
+        stop();
+        stop = open();
+      }
+    }
+
+    const open = (): (() => void) =>
+      keepListening(lifetime, onError =>
+        onSnapshot(
+          query(readable, where('updatedAt', '>', since())),
+          onChange,
+          onError,
+        ),
+      );
+    let stop = open();
+    return () => stop();
+  }
+
   return {
+    listen,
     async load() {
       heardThrough = (await data.read(HEARD_THROUGH, isNumber)) ?? 0;
     },
-    listen: ({familyId, onlyMemberId, phoneAddedAt}) =>
-      keepListening(lifetime, onError =>
-        onSnapshot(
-          query(
-            collection(ports.backend.firestore(), alertsPath(familyId)),
-            ...(onlyMemberId ? [where('memberId', '==', onlyMemberId)] : []),
-            where(
-              'updatedAt',
-              '>',
-              Math.max(heardThrough, phoneAddedAt) - OVERLAP,
-            ),
-          ),
-          snapshot => lifetime.run(() => take(snapshot)),
-          onError,
-        ),
-      ),
   };
 }

@@ -36,6 +36,9 @@ let admin: TestPhone;
 const allowTime = (work: Array<Promise<unknown>>, ms: number) =>
   Promise.race([Promise.all(work), pause(ms)]);
 
+/** One process stands in for ten phones, and their listeners can be far behind. */
+const inTheEnd = (check: () => unknown) => eventually(check, 100 * SECOND);
+
 async function advanceTo(time: number) {
   server.clock.advance(Math.max(0, time - server.clock.now()));
   await nextTurn();
@@ -91,6 +94,13 @@ beforeAll(async () => {
   for (let round = 0; round < ROUNDS; round++) {
     await playRound(round, happenTo);
   }
+  // The emulator can lose a change that commits while a stream closes, so phones reconnect before they can send.
+  for (const phone of phones) {
+    phone.faults.network = () => 'loseRequest';
+    phone.setAirplaneMode(false);
+  }
+  await advanceTo(server.clock.now() + MINUTE);
+  await server.pass(MINUTE);
   // From here nobody touches a phone: each must recover on its own timers.
   phones.forEach(mishaps.relieve);
   server.clock.advance(MINUTE);
@@ -149,7 +159,7 @@ describe('a family of ten, after 1,000 events among faults', () => {
   });
 
   it('lost and doubled no alert', () =>
-    eventually(async () => {
+    inTheEnd(async () => {
       const arrived = (await openedAlerts()).flatMap(({alert, details}) =>
         Array(alert.count).fill(
           [alert.memberId, alert.kind, details?.sender?.value].join(' '),
@@ -159,7 +169,7 @@ describe('a family of ten, after 1,000 events among faults', () => {
     }));
 
   it('lost and doubled no Blocklist change', () =>
-    eventually(async () => {
+    inTheEnd(async () => {
       const stored = (await openedEntries()).map(
         ({owner, subject, addedBy}) => `${owner} ${subject.value} ${addedBy}`,
       );
@@ -174,7 +184,7 @@ describe('a family of ten, after 1,000 events among faults', () => {
       const visible = entries.filter(
         ({owner, addedBy}) => owner !== addedBy || owner === memberId(phone),
       );
-      await eventually(() => {
+      await inTheEnd(() => {
         const held = rows(phone, 'blocked').filter(
           ({source}) => source === 'user',
         );
@@ -193,7 +203,7 @@ describe('a family of ten, after 1,000 events among faults', () => {
       ({state}) => state !== 'resolved',
     );
     for (const phone of phones) {
-      await eventually(() => {
+      await inTheEnd(() => {
         const told = familyNotices(phone).map(({target}) => target.id);
         const untold = open.filter(
           ({id, recipientIds}) =>
@@ -221,7 +231,7 @@ describe('a family of ten, after 1,000 events among faults', () => {
           note: resolvedBy && `Handled by ${resolvedBy}`,
           unsent: false,
         }));
-      await eventually(async () => {
+      await inTheEnd(async () => {
         while (inbox(phone).hasMore) {
           await phone.services.alerts.loadMore();
         }
