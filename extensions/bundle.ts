@@ -1,5 +1,5 @@
 import {buildSync} from 'esbuild';
-import {cpSync, rmSync, writeFileSync} from 'node:fs';
+import {cpSync, mkdirSync, rmSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {dark, light, type Palette} from '../src/shared/theme/palettes';
 
@@ -18,11 +18,22 @@ function cssVariables(palette: Palette): string {
   return `:root{${lines.join(';')}}`;
 }
 
+/**
+ * esbuild escapes everything but regular expressions. Safari may not read a
+ * background script as UTF-8, and one wide character doubles a script's size in JavaScriptCore.
+ */
+function asAscii(script: string): string {
+  return script.replace(
+    /[\u0080-\uffff]/g,
+    unit => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
 /** Makes the files that go into one iOS extension, and returns their folder. */
 export function bundleExtension(name: ExtensionName): string {
   const outdir = join(__dirname, 'build', name);
   rmSync(outdir, {recursive: true, force: true});
-  buildSync({
+  const {outputFiles} = buildSync({
     entryPoints: ENTRIES[name].map(entry => join(__dirname, name, entry)),
     entryNames: '[name]',
     outdir,
@@ -31,7 +42,10 @@ export function bundleExtension(name: ExtensionName): string {
     format: 'iife',
     // The Xcode project's deployment target.
     target: 'ios16.4',
+    write: false,
   });
+  mkdirSync(outdir, {recursive: true});
+  outputFiles.forEach(({path, text}) => writeFileSync(path, asAscii(text)));
   if (name === 'safari') {
     cpSync(join(__dirname, name, 'static'), outdir, {recursive: true});
     writeFileSync(

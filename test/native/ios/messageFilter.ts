@@ -2,10 +2,10 @@ import {createModelScorer} from '@kithbell/model';
 import assert from 'node:assert/strict';
 import {createContext, runInContext} from 'node:vm';
 import {BANK_NUMBER, SAMPLE_TEXTS, SCAM_DOMAIN, SCAM_NUMBER, SUSPICIOUS_NUMBER, UNKNOWN_NUMBER} from '../../../dev/samples/records';
-import {bundleExtension} from '../../../extensions/bundle';
+import {bundleExtension, EXTENSION_NAMES} from '../../../extensions/bundle';
 import type {Filtered} from '../../../extensions/messageFilter/filterMessage';
 import {checkWithSnapshot} from '../../../src/domain/checkSnapshot';
-import {captures, once, read, type Check} from '../harness';
+import {captures, filesUnder, once, read, type Check} from '../harness';
 import {PARENT_NUMBER, sha256, SHARDS, SNAPSHOT} from './samples';
 
 const SENDERS = ['', '911', 'PrizeDesk', '(202) 555-0112', SUSPICIOUS_NUMBER, BANK_NUMBER, UNKNOWN_NUMBER, PARENT_NUMBER];
@@ -13,6 +13,7 @@ const TEXTS = [
   ...Object.values(SAMPLE_TEXTS),
   '',
   `Llámenos al ${SCAM_NUMBER} 📞`,
+  `Mamá, envía el código y 20 € a ${SCAM_DOMAIN.replace('.', '。')}`,
   'Mira https://bücher.example/año?q=café#niño y http://%65xample.org/%E2%82%AC',
   `https://harborbank.example@${SCAM_DOMAIN}/ or http://[2001:db8::1]/`,
   `https://example.org/?url=https%3A%2F%2F${SCAM_DOMAIN}`,
@@ -44,6 +45,14 @@ function filter(from: string, text: string, changes = {}): Filtered {
 }
 
 export const messageFilterChecks: Check[] = [
+  {
+    name: "the extensions' scripts mean the same in any encoding",
+    run() {
+      const scripts = EXTENSION_NAMES.flatMap(name => filesUnder(bundleExtension(name), '.js'));
+      assert.equal(scripts.length, 4);
+      assert.deepEqual(scripts.filter(path => /\P{ASCII}/u.test(read(path))), []);
+    },
+  },
   {
     name: "the Message Filter's bundle gives the app's verdicts in a bare JavaScript context",
     run() {
