@@ -26,11 +26,11 @@ async function sha256(text: string): Promise<string> {
 const checkPage = createPageCheck({send, sha256, scorer: createModelScorer()});
 let working = true;
 
+const seesAllSites = (): Promise<boolean> =>
+  browser.permissions.contains({origins: manifest.host_permissions});
+
 async function leaveHeartbeat(): Promise<void> {
-  const allSites = await browser.permissions.contains({
-    origins: manifest.host_permissions,
-  });
-  await send({type: 'heartbeat', allSites, working});
+  await send({type: 'heartbeat', allSites: await seesAllSites(), working});
 }
 
 /** A check that fails lets the page open, and the heartbeat tells the app. */
@@ -69,4 +69,9 @@ browser.runtime.onMessage.addListener((url, {tab, frameId}, respond) => {
   return true;
 });
 
-browser.permissions.onRemoved.addListener(leaveHeartbeat);
+// Only bad news, since no page was checked to show that the filter works.
+browser.permissions.onRemoved.addListener(async () => {
+  if (!(await seesAllSites())) {
+    await leaveHeartbeat();
+  }
+});

@@ -3,9 +3,9 @@ import {guardTyping} from './typingGuard';
 
 /** With no answer by then, typing works again. A later answer still stops the page. */
 const HOLD_TYPING_MS = 3000;
-/** Safari can drop a message while it wakes the background script. */
-const TRIES = 4;
-const TRY_AGAIN_MS = 300;
+/** Safari can drop messages while it wakes the background script. Each wait doubles, up to the longest. */
+const FIRST_WAIT_MS = 100;
+const LONGEST_WAIT_MS = 5000;
 
 /** Read now, because the page can rewrite its address. */
 const url = location.href;
@@ -24,14 +24,17 @@ function emptyForGood(): void {
   empty();
 }
 
-async function ask(triesLeft = TRIES): Promise<void> {
+async function ask(waitMs = FIRST_WAIT_MS): Promise<void> {
   const answer = await browser.runtime.sendMessage(url).catch(() => undefined);
-  if (answer === 'stop') {
+  if (!answer) {
+    setTimeout(() => ask(Math.min(waitMs * 2, LONGEST_WAIT_MS)), waitMs);
+  } else if (answer === 'stop') {
     emptyForGood();
-  } else if (answer === 'open' || triesLeft === 1) {
-    open();
+  } else if (state === 'stopped') {
+    // Back has restored an emptied page that has since been marked safe.
+    location.reload();
   } else {
-    setTimeout(() => ask(triesLeft - 1), TRY_AGAIN_MS);
+    open();
   }
 }
 

@@ -29,16 +29,25 @@ export interface ExtensionBrowser {
 export interface Options {
   /** The content script's timers never fire, so a slow machine cannot outlast its hold on typing. */
   timeStands?: boolean;
+  /** How many of a page's first questions get no answer, as while Safari wakes the background script. */
+  dropsMessages?: number;
 }
 
 const built = once(() => bundleExtension('safari'));
 
 /** The built extension. Chromium needs its background script as a worker, and has no Swift side. */
-function installForChromium(nativeSide: string, {timeStands = false}: Options): string {
+function installForChromium(nativeSide: string, {timeStands = false, dropsMessages = 0}: Options): string {
   const folder = join(BUILD, 'safari');
   cpSync(built(), folder, {recursive: true});
   const manifest = JSON.parse(read(join(folder, 'manifest.json')));
-  const prelude = `globalThis.browser ??= chrome; ${timeStands ? 'globalThis.setTimeout = () => 0;' : ''}`;
+  const prelude = `
+    globalThis.browser ??= chrome;
+    ${timeStands ? 'globalThis.setTimeout = () => 0;' : ''}
+    {
+      const {sendMessage} = browser.runtime;
+      let toDrop = ${dropsMessages};
+      browser.runtime.sendMessage = async url => (toDrop-- > 0 ? undefined : sendMessage(url));
+    }`;
   const files = {
     'manifest.json': JSON.stringify({...manifest, background: {service_worker: 'worker.js'}}),
     'worker.js': `

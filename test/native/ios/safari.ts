@@ -9,6 +9,7 @@ import {BLOCKED_DOMAIN, SNAPSHOT} from './samples';
 const expect = baseExpect.configure({timeout: 30_000});
 
 const ORDINARY_LINK = `https://${UNKNOWN_DOMAIN}/members`;
+const MARKED_SAFE = {...SNAPSHOT, markedSafe: [{kind: 'domain' as const, value: SCAM_DOMAIN}]};
 
 /** It tells the console whatever it learns of the typing. */
 const LOGIN_PAGE = `<!doctype html><title>Sign in</title>
@@ -120,11 +121,7 @@ export const safariChecks: Check[] = [
 
   inBrowser('it follows the app: Mark safe, a filter that is off, and signing out', async browser => {
     const {page, system, requests} = browser;
-    for (const snapshot of [
-      {...SNAPSHOT, markedSafe: [{kind: 'domain' as const, value: SCAM_DOMAIN}]},
-      {...SNAPSHOT, webFilter: false},
-      null,
-    ]) {
+    for (const snapshot of [MARKED_SAFE, {...SNAPSHOT, webFilter: false}, null]) {
       system.setState({snapshot});
       requests.length = 0;
       await visit(browser, SCAM_LINK);
@@ -135,6 +132,25 @@ export const safariChecks: Check[] = [
     system.setState({snapshot: SNAPSHOT});
     await visit(browser, SCAM_LINK);
     await expect(headingOf(page)).toHaveText('Scam page stopped');
+  }),
+
+  inBrowser('it keeps asking about a page until the background script answers', async browser => {
+    await visit(browser, SCAM_LINK);
+    await expect(headingOf(browser.page)).toHaveText('Scam page stopped');
+  }, {dropsMessages: 5}),
+
+  inBrowser('an emptied page that is restored after Mark safe loads again', async browser => {
+    const {page, system} = browser;
+    await browser.serve(SCAM_LINK, LOGIN_PAGE);
+    // This Chromium keeps no pages for Back, so an emptied frame is told that it was restored.
+    await visit(browser, ORDINARY_LINK, `<iframe src="${SCAM_LINK}"></iframe>`);
+    await page.waitForLoadState();
+    const frame = page.frames()[1]!;
+    await expect.poll(() => frame.evaluate('document.documentElement === null').catch(String)).toBe(true);
+
+    system.setState({snapshot: MARKED_SAFE});
+    await frame.evaluate("dispatchEvent(new PageTransitionEvent('pageshow', {persisted: true}))");
+    await expect.poll(() => frame.evaluate('document.forms.length').catch(String)).toBe(1);
   }),
 
   inBrowser('browsing goes on when its native side fails or never answers', async browser => {
