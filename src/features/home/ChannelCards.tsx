@@ -15,16 +15,19 @@ function ChannelCard({channel}: {channel: ProtectedChannel}): ReactElement {
   const {channels, webFilter} = useStore(coverage.state);
   const navigation = useAppNavigation();
   const upgrade = useUpgrade();
+  const {platform} = core.ports.phone;
   const status = channels[channel];
 
   function explain(): string {
     switch (status) {
       case 'on':
-        return t(`home.channelOn.${core.ports.phone.platform}.${channel}`);
+        return t(`home.channelOn.${platform}.${channel}`);
       case 'needsPermission':
         return t(`coverage.step.${channel}.lost`);
       case 'unconfirmed':
-        return t('coverage.cannotTell');
+        return channel === 'web' && platform === 'ios'
+          ? t('coverage.confirmInSafari')
+          : t('coverage.cannotTell');
       case 'interrupted':
         return t(
           `coverage.interrupted.${webFilter === 'running' ? 'stopped' : webFilter}.cause`,

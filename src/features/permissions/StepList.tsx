@@ -30,7 +30,9 @@ function StepRow({
     notAsked: undefined,
     denied: lost,
     skipped: lost,
-    unknown: t('coverage.cannotTell'),
+    unknown: t(
+      kind === 'web' ? 'coverage.confirmInSafari' : 'coverage.cannotTell',
+    ),
   };
   return (
     <Row
