@@ -1,5 +1,5 @@
 import {alertsPath} from '@kithbell/contract/alerts';
-import type {HealthReport} from '@kithbell/contract/family';
+import type {ChannelStatus, HealthReport} from '@kithbell/contract/family';
 import {HOUR} from '@kithbell/contract/time';
 import {membershipJobs} from '../../../functions/src/membership';
 import {startServer, type TestServer} from '../../support/server';
@@ -82,6 +82,20 @@ test('a channel that goes off is announced once each time', async () => {
     'web',
     'call',
   ]);
+});
+
+test("an iPhone's filter that goes off while unconfirmed is announced, if it had been on", async () => {
+  const reportInTurn = async (...statuses: ChannelStatus[]) => {
+    for (const web of statuses) {
+      await report({web});
+    }
+  };
+  await reportInTurn('unconfirmed', 'needsPermission');
+  expect(await alerts()).toEqual([]);
+
+  await reportInTurn('on', 'unconfirmed', 'unconfirmed', 'needsPermission');
+  await reportInTurn('unconfirmed', 'needsPermission');
+  expect(await alerts()).toMatchObject([{kind: 'channelOff', channel: 'web'}]);
 });
 
 test('nothing is announced during set-up, or for a change of mode or plan', async () => {

@@ -12,15 +12,31 @@ import {requireMember} from '../../core/access';
 import type {Handler} from '../../core/types';
 import {readRoster} from '../roster';
 
+/** An iPhone's filter is mostly unconfirmed between on and off, so the server remembers which it was last. */
+type WatchedDevice = Device & {lastConfirmedOn?: ProtectedChannel[]};
+
+function lastConfirmedOn(
+  before: WatchedDevice,
+  {channels}: HealthReport,
+): ProtectedChannel[] {
+  return (['call', 'sms', 'web'] as const).filter(channel =>
+    channels[channel] === 'unconfirmed'
+      ? before.lastConfirmedOn?.includes(channel)
+      : channels[channel] === 'on',
+  );
+}
+
 /**
  * Kid mode asks for more permissions than a channel had, which the admin sees
  * as they set it. That is no loss, unless the channel's own permission went too.
  */
-function channelsLost(before: Device, now: HealthReport): ProtectedChannel[] {
+function channelsLost(
+  before: WatchedDevice,
+  now: HealthReport,
+): ProtectedChannel[] {
   const becameChild = now.appliedMode === 'kid' && before.appliedMode !== 'kid';
-  return (['call', 'sms', 'web'] as const).filter(
+  return (before.lastConfirmedOn ?? []).filter(
     channel =>
-      before.channels[channel] === 'on' &&
       isFaulty(now.channels[channel]) &&
       !(becameChild && channel !== 'web' && now.permissions[channel]),
   );
@@ -36,6 +52,7 @@ export const reportHealth: Handler<'reportHealth'> = async (
   const path = `${familyPaths.devices(familyId)}/${device.id}`;
   const health = {
     ...report,
+    lastConfirmedOn: lastConfirmedOn(device, report),
     lastSeenAt: now(),
     silenceDueAt: now() + SILENT_AFTER,
   };
