@@ -8,7 +8,7 @@ import {startRuntime} from '../../src/services/runtime';
 import {createEmulatedBackend} from '../emulatedBackend';
 import {LOOPBACK} from '../emulatorAddress';
 import {secretsIn} from '../standIns/memoryStorage';
-import {cutOffWhenOffline} from '../standIns/phone/cutOffFirestore';
+import {steerFirestore} from '../standIns/phone/firestoreConnection';
 import {webCryptography} from '../standIns/webCryptography';
 
 const stage = window.parent.kithbellStage;
@@ -17,17 +17,25 @@ const {device, storageName} = slot.state.getState();
 const {network} = device.ports;
 
 const onlineFetch = window.fetch.bind(window);
-window.fetch = (...request): Promise<Response> =>
-  network.isOnline()
+window.fetch = (...request): Promise<Response> => {
+  if (String(request[0]).includes(`:${PREVIEW_RUN.ports.functions}/`)) {
+    stage.catchUp.noteCall();
+  }
+  return network.isOnline()
     ? onlineFetch(...request)
     : Promise.reject(new TypeError('Airplane mode is on.'));
+};
 
 const runtime = startRuntime({
   ...device.ports,
   backend: createEmulatedBackend(LOOPBACK, PREVIEW_RUN.ports, {
     appName: storageName,
     persistence: () => browserLocalPersistence,
-    prepareFirestore: firestore => cutOffWhenOffline(firestore, network),
+    prepareFirestore: firestore =>
+      window.addEventListener(
+        'pagehide',
+        steerFirestore(firestore, network, stage.catchUp),
+      ),
   }),
   clock: systemClock,
   cryptography: webCryptography,

@@ -1,4 +1,5 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
+import {createEmulatorCatchUp, type EmulatorCatchUp} from '../emulatorCatchUp';
 import type {CheckoutOutcome} from '../standIns/localBilling';
 import {createLocalPush, type LocalPush} from '../standIns/localPush';
 import {loadReadyFamily} from './readyFamily';
@@ -17,6 +18,7 @@ export interface Stage {
   state: StoreApi<StageState>;
   slots: Slot[];
   push: LocalPush;
+  catchUp: EmulatorCatchUp;
   loadReadyFamily(): Promise<void>;
 }
 
@@ -41,6 +43,7 @@ export function createStage(query: URLSearchParams): Stage {
     state,
     slots,
     push: createLocalPush(),
+    catchUp: createEmulatorCatchUp(),
     async loadReadyFamily() {
       state.setState({readyFamily: 'loading', purchase: 'succeeds'});
       try {

@@ -6,7 +6,7 @@ import {createEmulatedBackend} from '../../dev/emulatedBackend';
 import {LOOPBACK} from '../../dev/emulatorAddress';
 import {createLocalBilling} from '../../dev/standIns/localBilling';
 import {secretsIn} from '../../dev/standIns/memoryStorage';
-import {cutOffWhenOffline} from '../../dev/standIns/phone/cutOffFirestore';
+import {steerFirestore} from '../../dev/standIns/phone/firestoreConnection';
 import {createSimulatedPhone} from '../../dev/standIns/phone/simulatedPhone';
 import {
   ALL_GRANTED,
@@ -37,7 +37,7 @@ setLogLevel('silent');
 export async function startPhone(
   server: Pick<
     TestServer,
-    'ports' | 'projectId' | 'url' | 'clock' | 'push' | 'phones'
+    'ports' | 'projectId' | 'url' | 'clock' | 'push' | 'catchUp' | 'phones'
   >,
   options: PhoneOptions = {},
 ) {
@@ -56,12 +56,15 @@ export async function startPhone(
   const sent: Array<{name: string; body: string}> = [];
   const shown: Notice[] = [];
   const billing = createLocalBilling(server.clock.now);
+  let stopSteering: (() => void) | undefined;
   const backend = createEmulatedBackend(LOOPBACK, server.ports, {
     appName: name,
     options: {projectId: server.projectId},
     functionsUrl: server.url,
     persistence: () => inMemoryPersistence,
-    prepareFirestore: firestore => cutOffWhenOffline(firestore, network),
+    prepareFirestore(firestore) {
+      stopSteering = steerFirestore(firestore, network, server.catchUp);
+    },
   });
 
   function powerOn() {
@@ -134,6 +137,7 @@ export async function startPhone(
     },
     async stop() {
       server.phones.delete(phone);
+      stopSteering?.();
       await app.powerOff();
       await deleteApp(backend.auth().app);
     },

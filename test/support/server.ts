@@ -7,6 +7,7 @@ import type {AddressInfo} from 'node:net';
 import {basename, join} from 'node:path';
 import {buffer} from 'node:stream/consumers';
 import {LOOPBACK} from '../../dev/emulatorAddress';
+import {createEmulatorCatchUp} from '../../dev/emulatorCatchUp';
 import {createLocalPush} from '../../dev/standIns/localPush';
 import {createTestPurchaseVerifier} from '../../dev/standIns/testPurchaseVerifier';
 import {handlers, jobs} from '../../functions/src/catalogue';
@@ -70,10 +71,12 @@ export async function startServer(options: ServerOptions = {}) {
   };
   await loadRules(projectUrl);
   const dispatch = createDispatcher(handlers, context);
+  const catchUp = createEmulatorCatchUp();
   const underWay = new Set<Promise<unknown>>();
   const http = await listen(call => {
     const reply = dispatch(call).finally(() => underWay.delete(reply));
     underWay.add(reply);
+    catchUp.noteCall();
     return reply;
   });
   const phones = new Set<{settled(): Promise<void>; stop(): Promise<void>}>();
@@ -85,6 +88,7 @@ export async function startServer(options: ServerOptions = {}) {
     for (const job of chosen) {
       await job.run(context);
     }
+    catchUp.noteCall();
   }
 
   return {
@@ -95,6 +99,7 @@ export async function startServer(options: ServerOptions = {}) {
     db: context.db,
     clock,
     push: createLocalPush(),
+    catchUp,
     phones,
     runJobs,
     /** Lives through `ms`: jobs run on their schedules and phones on their timers. */
@@ -120,6 +125,7 @@ export async function startServer(options: ServerOptions = {}) {
       http.close();
       http.closeAllConnections();
       await Promise.all(underWay);
+      catchUp.stop();
       await context.close();
       await fetch(`${projectUrl}/databases/(default)/documents`, {
         method: 'DELETE',
