@@ -6,6 +6,8 @@ import {Appear, Button, Point, Section} from '../../shared/components';
 import {useDates, useServices} from '../../shared/hooks';
 import {TipOfTheDay} from '../../shared/tips/TipOfTheDay';
 import {ChannelCards} from './ChannelCards';
+import {FamilyNeeds} from './FamilyNeeds';
+import {LatestAnswer} from './LatestAnswer';
 import {NextSteps} from './NextSteps';
 import {protectionSummary} from './protectionSummary';
 import {Reminders} from './Reminders';
@@ -28,6 +30,8 @@ export function AdultHome(): ReactElement {
         <StatusCard summary={summary} />
       </Appear>
       <Reminders />
+      <FamilyNeeds />
+      <LatestAnswer />
       <Appear order={1}>
         <Button
           icon="search"

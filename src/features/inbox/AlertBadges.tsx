@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {InboxAlert} from '../../services/alerts/types';
 import {Badge, Stack} from '../../shared/components';
 import {VerdictBadge} from '../../shared/verdict/VerdictBadge';
-import {isAboutAnItem} from './alertLook';
+import {isAboutAnItem} from '../../shared/verdict/alertLook';
 
 const STATE_LOOK = {
   unsent: {icon: 'clock', tone: 'warning'},

@@ -7,7 +7,7 @@ import type {InboxAlert} from '../../services/alerts/types';
 import {Row, Stack, Text} from '../../shared/components';
 import {useHousehold, useRegion} from '../../shared/hooks';
 import {AlertBadges} from './AlertBadges';
-import {alertLook} from './alertLook';
+import {alertLook} from '../../shared/verdict/alertLook';
 import {
   describeFacts,
   describeResolution,

@@ -6,7 +6,7 @@ import {Card, CardHeading, Notice, Stack, Text} from '../../shared/components';
 import {useDates, useHousehold} from '../../shared/hooks';
 import {VERDICT_LOOK, type Look} from '../../shared/verdict/looks';
 import {AlertBadges} from './AlertBadges';
-import {alertLook} from './alertLook';
+import {alertLook} from '../../shared/verdict/alertLook';
 import {
   describeAdvice,
   describeFacts,

@@ -1,7 +1,7 @@
 import type {TFunction} from 'i18next';
 import {formatSubject} from '../../domain/subjects';
 import type {InboxAlert} from '../../services/alerts/types';
-import {isAboutAnItem} from './alertLook';
+import {isAboutAnItem} from '../../shared/verdict/alertLook';
 
 export function describeFacts(
   t: TFunction,

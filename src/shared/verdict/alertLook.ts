@@ -1,11 +1,7 @@
 import {EVENT_ALERT_KINDS, type AlertKind} from '@kithbell/contract/alerts';
 import type {InboxAlert} from '../../services/alerts/types';
 import {oneOf} from '../../services/core/guards';
-import {
-  CHANNEL_ICON,
-  VERDICT_LOOK,
-  type Look,
-} from '../../shared/verdict/looks';
+import {CHANNEL_ICON, VERDICT_LOOK, type Look} from './looks';
 
 const LOOKS: Record<AlertKind, Partial<Look>> = {
   scam: {},
