@@ -4,15 +4,18 @@ import {useStore} from 'zustand';
 import {ActionButton, Notice, Screen, Text} from '../../shared/components';
 import {useServices} from '../../shared/hooks';
 import {PhoneLimits} from './PhoneLimits';
+import {StepCard} from './StepCard';
 import {StepList} from './StepList';
+import {useNextStep} from './useNextStep';
 
 export function PermissionsScreen(): ReactElement {
   const {t} = useTranslation();
   const {coverage} = useServices();
   const {steps, channels, webFilter} = useStore(coverage.state);
+  const {next, moveOnFrom, scroll} = useNextStep(['notAsked', 'skipped']);
   return (
-    <Screen title={t('coverage.title')}>
-      <Text>{t('coverage.intro')}</Text>
+    <Screen title={t('coverage.title')} scrollRef={scroll}>
+      {!next && <Text>{t('coverage.intro')}</Text>}
       {channels.web === 'interrupted' && webFilter !== 'running' && (
         <Notice
           tone="warning"
@@ -31,6 +34,7 @@ export function PermissionsScreen(): ReactElement {
           )}
         </Notice>
       )}
+      {next && <StepCard kind={next} onAnswered={moveOnFrom} />}
       <StepList steps={steps} />
       <PhoneLimits />
     </Screen>
