@@ -4,16 +4,16 @@ import {useStore} from 'zustand';
 import {useAppNavigation} from '../../navigation/routes';
 import {Notice, Row} from '../../shared/components';
 import {LinkReminders} from '../../shared/family/LinkReminders';
+import {SignInLostRow} from '../../shared/family/SignInLostRow';
 import {useDates, useHousehold, useServices} from '../../shared/hooks';
 
 /** Whatever keeps this phone from working fully with its family. */
 export function Reminders(): ReactElement {
   const {t} = useTranslation();
-  const {core, session, plan, protection} = useServices();
+  const {core, plan, protection} = useServices();
   const {family, isKid} = useHousehold();
   const {navigate} = useAppNavigation();
   const dates = useDates();
-  const {account, signInLost} = useStore(session.state);
   const {lapsed} = useStore(plan.state);
   const {emergencyUntil} = useStore(protection.state);
   return (
@@ -27,15 +27,7 @@ export function Reminders(): ReactElement {
           })}
         />
       )}
-      {signInLost && (
-        <Row
-          icon="key"
-          tone="danger"
-          title={t('home.signInLost.title')}
-          subtitle={t('home.signInLost.line')}
-          onPress={() => navigate(account?.email ? 'SignIn' : 'Settings')}
-        />
-      )}
+      <SignInLostRow />
       <LinkReminders />
       {lapsed && family.planId === 'free' && !isKid && (
         <Row

@@ -23,20 +23,24 @@ import {useOnline} from '../../shared/hooks/useOnline';
 import {AlertRow} from './AlertRow';
 import {inboxItems} from './inboxItems';
 import {UnlinkedNotice} from './UnlinkedNotice';
+import {useMarkAllSeen} from './useMarkAllSeen';
 
 export function InboxScreen(): ReactElement {
   const {t} = useTranslation();
-  const inbox = useServices().alerts;
+  const {alerts: inbox, session} = useServices();
+  const {signInLost} = useStore(session.state);
   const {status, alerts, hasMore} = useStore(inbox.state);
   const {isKid} = useHousehold();
   const dates = useDates();
-  const online = useOnline();
+  const connected = useOnline() && !signInLost;
   const missesOthers = useNeedsLinking() && !isKid;
   const items = useMemo(() => inboxItems(alerts, isKid), [alerts, isKid]);
   const more = useAction(inbox.loadMore);
+  const markAll = useMarkAllSeen();
+  const offersMarkAll = connected && markAll.count > 1;
   const reader = isKid ? 'kid' : 'adult';
   const whenEmpty = {
-    loading: online ? <LoadingState /> : null,
+    loading: connected ? <LoadingState /> : null,
     ready: hasMore ? null : (
       <EmptyState
         icon="inbox"
@@ -52,12 +56,21 @@ export function InboxScreen(): ReactElement {
     <ListScreen
       title={t(isKid ? 'common.tabs.Inbox' : 'inbox.title')}
       header={
-        (missesOthers || !online || status === 'error') && (
+        (missesOthers || !connected || status === 'error' || offersMarkAll) && (
           <>
             {missesOthers && <UnlinkedNotice />}
             <OfflineNotice />
-            {online && status === 'error' && (
+            {connected && status === 'error' && (
               <ErrorState message={t('inbox.error')} onRetry={more.run} />
+            )}
+            {offersMarkAll && (
+              <Button
+                variant="outlined"
+                icon="eye"
+                label={t('inbox.markManySeen', {total: markAll.count})}
+                busy={markAll.busy}
+                onPress={markAll.run}
+              />
             )}
           </>
         )
@@ -76,7 +89,7 @@ export function InboxScreen(): ReactElement {
       }}
       empty={whenEmpty[status]}
       onEndReached={
-        hasMore && online && !more.error ? () => more.run() : undefined
+        hasMore && connected && !more.error ? () => more.run() : undefined
       }
       ListFooterComponent={
         hasMore ? (

@@ -4,6 +4,7 @@ import {useStore} from 'zustand';
 import {Notice} from '../components';
 import {useServices} from '../hooks';
 import {useOnline} from '../hooks/useOnline';
+import {SignInLostRow} from './SignInLostRow';
 
 /** Shows while this phone cannot hear from its family, or no news would read as good news. */
 export function OfflineNotice(): ReactElement | null {
@@ -11,14 +12,7 @@ export function OfflineNotice(): ReactElement | null {
   const {signInLost} = useStore(useServices().session.state);
   const online = useOnline();
   if (signInLost) {
-    return (
-      <Notice
-        icon="key"
-        tone="warning"
-        title={t('home.signInLost.title')}
-        message={t('home.signInLost.line')}
-      />
-    );
+    return <SignInLostRow />;
   }
   return online ? null : (
     <Notice icon="offline" tone="warning" message={t('family.offline')} />
