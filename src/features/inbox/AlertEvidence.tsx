@@ -18,6 +18,10 @@ export function AlertEvidence({
 }): ReactElement {
   const {t} = useTranslation();
   const region = useRegion();
+  // The first of these two already says the second.
+  const told = reasons.includes('reportedSince')
+    ? reasons.filter(reason => reason !== 'communityReports')
+    : reasons;
   return (
     <Section title={t('inbox.details.title')}>
       <Card testID="evidence">
@@ -30,7 +34,7 @@ export function AlertEvidence({
         {domains.map(domain => (
           <Fact key={domain} label={t('inbox.details.site')} value={domain} />
         ))}
-        {reasons.map(reason => (
+        {told.map(reason => (
           <Point key={reason} icon="bullet">
             {describeReason(t, reason)}
           </Point>

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {isRefusal} from '@kithbell/contract/errors';
 import {useTranslation} from 'react-i18next';
 import {formatSubject} from '../../domain/subjects';
 import type {CheckEvent, Subject} from '../../domain/types';
@@ -41,12 +42,22 @@ export function SubjectActions({event, target, past}: Props): ReactElement {
     }
   }
 
+  /** A refusal that stands in the notes below needs no toast on top of it. */
+  function unlessNoted(error: unknown): void {
+    const noted = reports.state.getState().reports.get(target.value)?.refusal;
+    if (!noted || !isRefusal(error, noted)) {
+      throw error;
+    }
+  }
+
   const trustButton = past ? (
     warned && (
       <ActionButton
         icon="shieldCheck"
         label={t('check.falseAlarm')}
-        action={() => onceSure(() => protection.reportFalseAlarm(event))}
+        action={() =>
+          onceSure(() => protection.reportFalseAlarm(event).catch(unlessNoted))
+        }
       />
     )
   ) : (
@@ -68,14 +79,14 @@ export function SubjectActions({event, target, past}: Props): ReactElement {
           <ActionButton
             icon="flag"
             label={t('check.flag')}
-            action={() => protection.flag(event)}
+            action={() => protection.flag(event).catch(unlessNoted)}
           />
         )}
         {!past && !reported && (
           <ActionButton
             icon="flag"
             label={t('check.report')}
-            action={() => reports.report(target, 'scam')}
+            action={() => reports.report(target, 'scam').catch(unlessNoted)}
           />
         )}
         {reported && (
