@@ -1,3 +1,4 @@
+import type {Member} from './family';
 import {DAY, HOUR} from './time';
 import type {Channel, Instant, Verdict} from './vocabulary';
 
@@ -67,6 +68,20 @@ export interface Alert {
 /** When the alert reached the server. */
 export const arrivedAt = ({expiresAt}: Alert): Instant =>
   expiresAt - ALERT_LIFETIME;
+
+/** `addressed`: their own, and those that name them as a recipient. */
+export type AlertReach = 'own' | 'addressed' | 'all';
+
+/** Which alerts a member may read. The security rules say the same. */
+export function alertReach({
+  mode,
+  vouched,
+}: Pick<Member, 'mode' | 'vouched'>): AlertReach {
+  if (mode === 'kid') {
+    return 'own';
+  }
+  return vouched ? 'all' : 'addressed';
+}
 
 export type AlertCursor = Pick<Alert, 'expiresAt' | 'id'>;
 

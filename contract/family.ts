@@ -28,14 +28,15 @@ export interface User {
   createdAt: Instant;
 }
 
-/** Leads from an account to its family. The security rules read it, so it mirrors the member's role and mode. */
+/** Leads from an account to its family. The security rules read it, so it mirrors the member's standing. */
 export interface Membership {
   familyId: string;
   memberId: string;
   role: Role;
   mode: Mode;
-  /** The earliest `signedInAt` of the member's phones; null with none. An earlier sign-in is a removed phone's. */
-  oldestSignIn: Instant | null;
+  vouched: boolean;
+  /** The `signedInAt` of each of the member's phones. No other sign-in may read the family's data. */
+  signIns: Instant[];
 }
 
 export interface Family {
@@ -58,6 +59,8 @@ export interface Member {
   displayName: string;
   role: Role;
   mode: Mode;
+  /** They founded the family, or a linked phone has confirmed the digits with one of theirs. Until then they have shown only a code. */
+  vouched: boolean;
   /** The member who last chose the mode. */
   modeSetBy: string | null;
   trustedRecipientIds: string[];
@@ -65,6 +68,8 @@ export interface Member {
   joinedAt: Instant;
   /** When they last signed out of a phone. */
   signedOutAt: Instant | null;
+  /** A sign-in up to this time may be a removed phone's, so it cannot bring a new phone in. */
+  signInsEndedThrough: Instant;
 }
 
 export const CHANNEL_STATUSES = [
@@ -110,7 +115,9 @@ export interface Device extends DeviceHealth {
   platform: Platform;
   model: string;
   addedAt: Instant;
-  /** Of the sign-in that added it. Signing in again only gives a later time. */
+  /** The SHA-256 of a secret that only this phone knows. */
+  secretHash: string;
+  /** Of the latest sign-in that it has shown the server. */
   signedInAt: Instant;
   /** When its silence is due to be announced; null once it has been. */
   silenceDueAt: Instant | null;

@@ -24,7 +24,7 @@ export function phonesOf({devices}: Roster, memberId: string): Device[] {
   return devices.filter(device => device.memberId === memberId);
 }
 
-/** Those who could receive this member's alerts, or take the admin role from them. */
+/** Those whom the admin may choose to receive this member's alerts. */
 export function otherAdults({members}: Roster, memberId: string): Member[] {
   return members.filter(({id, mode}) => id !== memberId && mode !== 'kid');
 }
@@ -49,7 +49,8 @@ export function whyMustStay(
   const adults = otherAdults(roster, member.id);
   if (member.mode === 'kid') {
     const stranded =
-      isAdminAbsent(roster, now) && adults.every(({role}) => role === 'admin');
+      isAdminAbsent(roster, now) &&
+      adults.every(({role, vouched}) => role === 'admin' || !vouched);
     return stranded ? null : 'adultsOnly';
   }
   if (member.role !== 'admin' || roster.members.length === 1) {

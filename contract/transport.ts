@@ -2,6 +2,8 @@ import type {RefusalCode} from './errors';
 import type {Instant} from './vocabulary';
 
 export const DEVICE_HEADER = 'x-kithbell-device';
+/** Relatives know a phone's id, so this proves that the call comes from that phone. */
+export const DEVICE_SECRET_HEADER = 'x-kithbell-device-secret';
 
 export const DEDICATED_FUNCTIONS: readonly string[] = [
   'createFamily',

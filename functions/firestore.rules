@@ -15,12 +15,15 @@ service cloud.firestore {
     function inFamily(familyId) {
       return request.auth != null
         && membership().familyId == familyId
-        && membership().oldestSignIn != null
-        && request.auth.token.auth_time * 1000 >= membership().oldestSignIn;
+        && (request.auth.token.auth_time * 1000) in membership().signIns;
     }
 
-    function isAdult() {
-      return membership().mode != 'kid';
+    // An invite code can be stolen, so joining alone does not open the Inbox.
+    function mayReadAlert() {
+      let me = membership();
+      return (me.mode != 'kid' && me.vouched)
+        || resource.data.memberId == me.memberId
+        || (me.mode != 'kid' && me.memberId in resource.data.recipientIds);
     }
 
     function isText(value, longest) {
@@ -72,8 +75,7 @@ service cloud.firestore {
       }
 
       match /alerts/{alertId} {
-        allow read: if inFamily(familyId)
-          && (isAdult() || resource.data.memberId == membership().memberId);
+        allow read: if inFamily(familyId) && mayReadAlert();
       }
     }
   }

@@ -5,6 +5,7 @@ import {
   readDocument,
   requireAdult,
   requireMember,
+  requireVouched,
   type Actor,
 } from '../core/access';
 import type {Caller, Handler, ServerContext} from '../core/types';
@@ -37,6 +38,13 @@ function changeAlert(
   });
 }
 
+function requireResponder(alert: Alert, actor: Actor): void {
+  requireAdult(actor);
+  if (![alert.memberId, ...alert.recipientIds].includes(actor.memberId)) {
+    requireVouched(actor);
+  }
+}
+
 export const addAlertDetails: Handler<'addAlertDetails'> = (
   {id, details},
   caller,
@@ -64,7 +72,7 @@ export const markAlertSeen: Handler<'markAlertSeen'> = (
   context,
 ) =>
   changeAlert(id, caller, context, async (alert, actor) => {
-    requireAdult(actor);
+    requireResponder(alert, actor);
     return alert.state === 'new' ? {state: 'seen'} : null;
   });
 
@@ -75,7 +83,7 @@ export const resolveAlert: Handler<'resolveAlert'> = (
   context,
 ) =>
   changeAlert(id, caller, context, async (alert, actor, transaction) => {
-    requireAdult(actor);
+    requireResponder(alert, actor);
     if (alert.state === 'resolved' && alert.resolvedBy !== actor.memberId) {
       throw new Refusal('conflict');
     }

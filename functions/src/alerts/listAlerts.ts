@@ -1,5 +1,5 @@
-import {alertsPath, type Alert} from '@kithbell/contract/alerts';
-import {FieldPath, type Query} from 'firebase-admin/firestore';
+import {alertReach, alertsPath, type Alert} from '@kithbell/contract/alerts';
+import {FieldPath, Filter, type Query} from 'firebase-admin/firestore';
 import {requireMember} from '../core/access';
 import type {Handler} from '../core/types';
 
@@ -22,10 +22,18 @@ export const listAlerts: Handler<'listAlerts'> = async (
   caller,
   {db, now},
 ) => {
-  const {familyId, memberId, mode} = await requireMember(db, caller);
-  const isChild = mode === 'kid';
+  const reader = await requireMember(db, caller);
+  const {familyId, memberId} = reader;
+  const reach = alertReach(reader);
   const all = db.collection(alertsPath(familyId));
-  const visible = (isChild ? all.where('memberId', '==', memberId) : all)
+  const own = Filter.where('memberId', '==', memberId);
+  const received = Filter.where('recipientIds', 'array-contains', memberId);
+  const readable = {
+    all,
+    own: all.where(own),
+    addressed: all.where(Filter.or(own, received)),
+  };
+  const visible = readable[reach]
     .where('expiresAt', '>', now())
     .orderBy('expiresAt', 'desc')
     .orderBy(FieldPath.documentId(), 'desc');
@@ -33,7 +41,7 @@ export const listAlerts: Handler<'listAlerts'> = async (
 
   const [{docs}, unread] = await Promise.all([
     rest.limit(PAGE_SIZE + 1).get(),
-    after || isChild ? [] : unreadIds(visible, memberId),
+    after || reach !== 'all' ? [] : unreadIds(visible, memberId),
   ]);
   const alerts = docs.slice(0, PAGE_SIZE).map(each => each.data() as Alert);
   const last = docs.length > PAGE_SIZE ? alerts.at(-1) : undefined;

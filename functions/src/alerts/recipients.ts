@@ -33,7 +33,7 @@ export function chooseRecipients(
   if (admin && (member?.mode === 'kid' || FOR_THE_ADMIN.includes(kind))) {
     chosen.add(admin.id);
   }
-  const anotherAdult = admin ?? adults[0];
+  const anotherAdult = admin ?? adults.find(({vouched}) => vouched);
   if (anotherAdult && chosen.size === 0 && NEEDS_SOMEONE.includes(kind)) {
     chosen.add(anotherAdult.id);
   }

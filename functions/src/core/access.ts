@@ -21,12 +21,12 @@ export async function readDocument<Shape>(
   return snapshot.data() as Shape | undefined;
 }
 
-/** A replaced phone keeps its sign-in and can learn its successor's id, but it signed in earlier. */
+/** A removed phone keeps its sign-in and knows the ids of its member's other phones, but not their secrets. */
 export function isCallersPhone(device: Device, caller: Caller): boolean {
   return (
     device.id === caller.deviceId &&
     device.userId === caller.userId &&
-    device.signedInAt <= caller.signedInAt
+    device.secretHash === caller.secretHash
   );
 }
 
@@ -58,6 +58,12 @@ export async function requireMember(
 export function requireAdult({mode}: Pick<Membership, 'mode'>): void {
   if (mode === 'kid') {
     throw new Refusal('adultsOnly');
+  }
+}
+
+export function requireVouched({vouched}: Pick<Membership, 'vouched'>): void {
+  if (!vouched) {
+    throw new Refusal('notLinked');
   }
 }
 

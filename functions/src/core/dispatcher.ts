@@ -2,10 +2,15 @@ import {calls, type CallInput, type CallName} from '@kithbell/contract/calls';
 import {documentId} from '@kithbell/contract/calls/fields';
 import {Refusal, REFUSAL_STATUS, isRefusal} from '@kithbell/contract/errors';
 import {SECOND} from '@kithbell/contract/time';
-import {DEVICE_HEADER, type Envelope} from '@kithbell/contract/transport';
+import {
+  DEVICE_HEADER,
+  DEVICE_SECRET_HEADER,
+  type Envelope,
+} from '@kithbell/contract/transport';
 import type {IncomingHttpHeaders} from 'node:http';
 import {logFailure} from './logFailure';
 import {createRateLimiter} from './rateLimiter';
+import {sha256} from './sha256';
 import type {Caller, Handlers, ServerContext} from './types';
 
 export interface RawCall {
@@ -39,7 +44,7 @@ export function createDispatcher(
 
   async function authenticate({
     authorization,
-  }: IncomingHttpHeaders): Promise<Omit<Caller, 'deviceId'>> {
+  }: IncomingHttpHeaders): Promise<Pick<Caller, 'userId' | 'signedInAt'>> {
     const token = /^Bearer (\S+)$/i.exec(authorization ?? '')?.[1] ?? '';
     try {
       const claims = await context.auth.verifyIdToken(token);
@@ -62,10 +67,11 @@ export function createDispatcher(
       throw new Refusal('tooLarge');
     }
     const deviceId = validated(() => documentId.parse(headers[DEVICE_HEADER]));
+    const secretHash = sha256(String(headers[DEVICE_SECRET_HEADER] ?? ''));
     const input = validated(() => schema.parse(JSON.parse(String(body))));
     return handlers[name](
       input as CallInput<Name>,
-      {userId, signedInAt, deviceId},
+      {userId, signedInAt, deviceId, secretHash},
       context,
     );
   }

@@ -32,8 +32,9 @@ export interface Caller {
   userId: string;
   /** The token's `auth_time`, which tells one phone's sign-in from a later one. */
   signedInAt: Instant;
-  /** The phone's own claim; `requireMember` checks it. */
+  /** The phone's own claim; `requireMember` checks it by the secret. */
   deviceId: string;
+  secretHash: string;
 }
 
 export type Handler<Name extends CallName> = (

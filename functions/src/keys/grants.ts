@@ -2,8 +2,13 @@ import type {CallInput} from '@kithbell/contract/calls';
 import {familyPaths, type Device} from '@kithbell/contract/family';
 import {grantAddress, keyPaths, type KeyGrant} from '@kithbell/contract/keys';
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
-import {createHash} from 'node:crypto';
-import {requireAdult, requireMember, type Actor} from '../core/access';
+import {
+  requireAdult,
+  requireMember,
+  requireVouched,
+  type Actor,
+} from '../core/access';
+import {sha256} from '../core/sha256';
 import type {Handler} from '../core/types';
 
 export async function readPhones(
@@ -29,9 +34,7 @@ export async function storeGrants(
   const addressed = grants.map(grant => ({
     ...grant,
     reference: stored.doc(
-      createHash('sha256')
-        .update(grantAddress(sender.device.id, grant.deviceId))
-        .digest('hex'),
+      sha256(grantAddress(sender.device.id, grant.deviceId)),
     ),
   }));
   const earlier = await transaction.getAll(
@@ -51,6 +54,7 @@ export const sendKeyGrants: Handler<'sendKeyGrants'> = (input, caller, {db}) =>
   db.runTransaction(async transaction => {
     const sender = await requireMember(db, caller, transaction);
     requireAdult(sender);
+    requireVouched(sender);
     const phones = await readPhones(db, sender.familyId, transaction);
     await storeGrants(db, transaction, sender, phones, input);
   });

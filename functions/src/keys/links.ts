@@ -1,5 +1,5 @@
 import {Refusal} from '@kithbell/contract/errors';
-import {familyPaths, type Device, type Member} from '@kithbell/contract/family';
+import type {Member} from '@kithbell/contract/family';
 import {
   keyPaths,
   otherRole,
@@ -8,40 +8,30 @@ import {
   type LinkRole,
   type LinkSide,
 } from '@kithbell/contract/keys';
-import type {Firestore, Transaction} from 'firebase-admin/firestore';
 import {
   readDocument,
   requireAdmin,
   requireAdult,
   requireMember,
-  type Actor,
+  requireVouched,
 } from '../core/access';
 import type {Handler} from '../core/types';
+import {requirePlace, saveRoster, type Place} from '../membership/roster';
+import {memberOf, withMemberChanged} from '../membership/rosterRules';
 
 /** The admin links any phone. Another adult links their own, or the admin's. */
-async function requireSponsor(
-  db: Firestore,
-  sponsor: Actor,
-  joinerId: string,
-  transaction: Transaction,
-): Promise<void> {
-  requireAdult(sponsor);
-  const joiner = await readDocument<Device>(
-    db,
-    `${familyPaths.devices(sponsor.familyId)}/${joinerId}`,
-    transaction,
-  );
+function sponsoredMember({roster, me}: Place, joinerId: string): Member {
+  requireAdult(me);
+  const joiner = roster.devices.find(({id}) => id === joinerId);
   if (!joiner) {
     throw new Refusal('notFound');
   }
-  const owner = await readDocument<Member>(
-    db,
-    `${familyPaths.members(sponsor.familyId)}/${joiner.memberId}`,
-    transaction,
-  );
-  if (joiner.memberId !== sponsor.memberId && owner?.role !== 'admin') {
-    requireAdmin(sponsor);
+  const owner = memberOf(roster, joiner.memberId);
+  if (owner.id !== me.id && owner.role !== 'admin') {
+    requireAdmin(me);
   }
+  requireVouched(me);
+  return owner;
 }
 
 const progressOf = ({reveal, confirmation, abandoned}: LinkMessage): number =>
@@ -60,26 +50,37 @@ function isLate(message: LinkMessage, role: LinkRole, link: Link): boolean {
   );
 }
 
+/** A sponsor that hands over the keyring thereby vouches for the joiner's member. */
 export const postLinkMessage: Handler<'postLinkMessage'> = (
   {joinerId, message},
   caller,
-  {db},
+  context,
 ) =>
-  db.runTransaction(async transaction => {
-    const actor = await requireMember(db, caller, transaction);
+  context.db.runTransaction(async transaction => {
+    const {db} = context;
+    const place = await requirePlace(db, caller, transaction);
+    const {roster, me} = place;
     const role = joinerId === caller.deviceId ? 'joiner' : 'sponsor';
-    if (role === 'sponsor') {
-      await requireSponsor(db, actor, joinerId, transaction);
-    }
-    const path = `${keyPaths.links(actor.familyId)}/${joinerId}`;
+    const sponsored = role === 'sponsor' && sponsoredMember(place, joinerId);
+    const path = `${keyPaths.links(me.familyId)}/${joinerId}`;
     const link = (await readDocument<Link>(db, path, transaction)) ?? {};
-    if (!isLate(message, role, link)) {
-      const side: LinkSide = {
-        ...message,
-        deviceId: caller.deviceId,
-        memberId: actor.memberId,
-      };
-      transaction.set(db.doc(path), {...link, [role]: side});
+    if (isLate(message, role, link)) {
+      return;
+    }
+    const side: LinkSide = {
+      ...message,
+      deviceId: caller.deviceId,
+      memberId: me.id,
+    };
+    transaction.set(db.doc(path), {...link, [role]: side});
+    if (
+      sponsored &&
+      !sponsored.vouched &&
+      message.confirmation &&
+      !message.abandoned
+    ) {
+      const after = withMemberChanged(roster, sponsored.id, {vouched: true});
+      saveRoster(context, transaction, roster, after);
     }
   });
 

@@ -8,7 +8,7 @@ import {
   type ListOutcome,
   type SealedEntry,
 } from '@kithbell/contract/lists';
-import {requireMember} from '../core/access';
+import {requireMember, requireVouched} from '../core/access';
 import type {Handler} from '../core/types';
 import {requireCurrentKey} from '../keys';
 import {listTransaction} from './listTransaction';
@@ -108,7 +108,9 @@ export const changeLists: Handler<'changeLists'> = async (
   caller,
   {db},
 ) => {
-  const {familyId, memberId} = await requireMember(db, caller);
+  const editor = await requireMember(db, caller);
+  requireVouched(editor);
+  const {familyId, memberId} = editor;
   const ids = [...new Set([...add.map(({id}) => id), ...remove])];
   const keyVersions = [...new Set(add.map(({keyVersion}) => keyVersion))];
 

@@ -1,5 +1,5 @@
 import {listPaths, type ListDocument} from '@kithbell/contract/lists';
-import {requireMember} from '../core/access';
+import {requireMember, requireVouched} from '../core/access';
 import type {Handler} from '../core/types';
 
 const PAGE_SIZE = 500;
@@ -9,7 +9,9 @@ export const getListChanges: Handler<'getListChanges'> = async (
   caller,
   {db},
 ) => {
-  const {familyId, memberId, mode} = await requireMember(db, caller);
+  const reader = await requireMember(db, caller);
+  requireVouched(reader);
+  const {familyId, memberId, mode} = reader;
   const {docs} = await db
     .collection(listPaths.entries(familyId))
     .where('revision', '>', since)

@@ -78,7 +78,11 @@ function withMemberMoved(
   if (!roster.members.some(({id}) => id === memberId)) {
     throw new Refusal('codeUnknown');
   }
-  const moved = withMemberChanged(roster, memberId, {userId: caller.userId});
+  const moved = withMemberChanged(roster, memberId, {
+    userId: caller.userId,
+    vouched: false,
+    signInsEndedThrough: 0,
+  });
   return withoutPhones(
     withPhone(moved, newPhone(phone, memberId, caller, now)),
     old => old.memberId === memberId && old.id !== caller.deviceId,

@@ -3,6 +3,7 @@ import type {Handlers} from '../core/types';
 import {leaveFamily, requestDeletion, signOut} from './deletion/departures';
 import {finishErasures} from './deletion/erasures';
 import {createFamily, joinFamily} from './enrolment';
+import {getRoster} from './getRoster';
 import {announceSilence} from './health/announceSilence';
 import {reportHealth} from './health/reportHealth';
 import {
@@ -21,7 +22,6 @@ import {
 import {addPhone, removePhone} from './phones';
 import {recheckPlans} from './plans/recheckPlans';
 import {checkUpgrade, redeemPurchase} from './plans/upgrade';
-import {getRoster} from './roster';
 
 export {setPlanByOperator} from './plans/purchases';
 

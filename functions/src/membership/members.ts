@@ -7,7 +7,7 @@ import {
   phonesOf,
   type Roster,
 } from '@kithbell/contract/roster';
-import {requireAdmin, requireAdult} from '../core/access';
+import {requireAdmin, requireAdult, requireVouched} from '../core/access';
 import type {Handler} from '../core/types';
 import {changeRoster} from './roster';
 import {
@@ -93,6 +93,7 @@ export const transferAdmin: Handler<'transferAdmin'> = (
     }
     requireAdmin(me);
     requireAdult(heir);
+    requireVouched(heir);
     if (phonesOf(roster, heir.id).length === 0) {
       throw new Refusal('notAllowed');
     }
@@ -102,6 +103,7 @@ export const transferAdmin: Handler<'transferAdmin'> = (
 export const claimAdmin: Handler<'claimAdmin'> = (_input, caller, context) =>
   changeRoster(context, caller, (roster, me) => {
     requireAdult(me);
+    requireVouched(me);
     if (me.role !== 'admin' && !isAdminAbsent(roster, context.now())) {
       throw new Refusal('adminStillActive');
     }

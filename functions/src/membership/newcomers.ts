@@ -21,7 +21,7 @@ export function hasPhone({devices}: Roster, caller: Caller): boolean {
 export function newPhone(
   phone: Newcomer['phone'],
   memberId: string,
-  {userId, deviceId, signedInAt}: Caller,
+  {userId, deviceId, secretHash, signedInAt}: Caller,
   now: Instant,
 ): Device {
   return {
@@ -30,6 +30,7 @@ export function newPhone(
     memberId,
     userId,
     addedAt: now,
+    secretHash,
     signedInAt,
     lastSeenAt: now,
     silenceDueAt: now + SILENT_AFTER,
@@ -52,18 +53,21 @@ export function withNewcomer(
   caller: Caller,
   now: Instant,
 ): Roster {
+  const isFounder = roster.family.adminUserId === caller.userId;
   const member: Member = {
     id: randomUUID(),
     familyId: roster.family.id,
     userId: caller.userId,
     displayName,
-    role: roster.family.adminUserId === caller.userId ? 'admin' : 'member',
+    role: isFounder ? 'admin' : 'member',
     mode: 'full',
+    vouched: isFounder,
     modeSetBy: null,
     trustedRecipientIds: [],
     trustedNumberCount: 0,
     joinedAt: now,
     signedOutAt: null,
+    signInsEndedThrough: 0,
   };
   return withPhone(
     {...roster, members: [...roster.members, member]},

@@ -3,13 +3,11 @@ import {requireAdmin, requireAdult} from '../core/access';
 import type {Handler} from '../core/types';
 import {commitAndErase} from './deletion/erasures';
 import {hasPhone, newPhone} from './newcomers';
-import {
-  changeRoster,
-  readPlace,
-  requireStandingSignIn,
-  saveRoster,
-} from './roster';
-import {withoutPhones, withPhone} from './rosterRules';
+import {changeRoster, readPlace, saveRoster} from './roster';
+import {withMemberChanged, withoutPhones, withPhone} from './rosterRules';
+import {canSignInAgain, requireStanding} from './signIns';
+
+const FOR_GOOD = Number.MAX_SAFE_INTEGER;
 
 /** For a member who has signed in by email on a phone that is not yet theirs. */
 export const addPhone: Handler<'addPhone'> = async (
@@ -23,7 +21,7 @@ export const addPhone: Handler<'addPhone'> = async (
     if (!place) {
       throw new Refusal('notMember');
     }
-    requireStandingSignIn(place, caller);
+    requireStanding(place, caller);
     const {roster: before, me} = place;
     // A child could otherwise shed Kid mode by replacing the phone that they carry.
     requireAdult(me);
@@ -48,7 +46,7 @@ export const removePhone: Handler<'removePhone'> = (
   caller,
   context,
 ) =>
-  changeRoster(context, caller, (roster, me) => {
+  changeRoster(context, caller, async (roster, me) => {
     requireAdult(me);
     // That is signing out, which tells the recipients.
     if (deviceId === caller.deviceId) {
@@ -58,5 +56,11 @@ export const removePhone: Handler<'removePhone'> = (
     if (phone && phone.memberId !== me.id) {
       requireAdmin(me);
     }
-    return withoutPhones(roster, device => device === phone);
+    const after = withoutPhones(roster, device => device === phone);
+    // Whoever holds the phone could add an email of their own and sign in afresh.
+    return phone && !(await canSignInAgain(context, phone.userId))
+      ? withMemberChanged(after, phone.memberId, {
+          signInsEndedThrough: FOR_GOOD,
+        })
+      : after;
   });

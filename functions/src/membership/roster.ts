@@ -6,11 +6,11 @@ import {
   type Member,
   type Membership,
 } from '@kithbell/contract/family';
-import {inOrder, type Roster} from '@kithbell/contract/roster';
+import {inOrder, phonesOf, type Roster} from '@kithbell/contract/roster';
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
 import {isDeepStrictEqual} from 'node:util';
 import {readDocument} from '../core/access';
-import type {Caller, Handler, ServerContext} from '../core/types';
+import type {Caller, ServerContext} from '../core/types';
 import {
   commitAndErase,
   oweErasure,
@@ -18,7 +18,7 @@ import {
   type Erasure,
 } from './deletion/erasures';
 import {hasPhone} from './newcomers';
-import {memberOf, oldestSignIn, settle} from './rosterRules';
+import {memberOf, settle} from './rosterRules';
 
 export async function readRoster(
   db: Firestore,
@@ -88,16 +88,6 @@ export async function requirePlace(
   return place;
 }
 
-/** For the calls that take an unregistered phone, which must not be one that was replaced. */
-export function requireStandingSignIn(
-  {roster, me}: Place,
-  caller: Caller,
-): void {
-  if (caller.signedInAt < (oldestSignIn(roster, me.id) ?? 0)) {
-    throw new Refusal('unauthenticated');
-  }
-}
-
 function documentsOf(roster: Roster): Map<string, object> {
   const {family, members, devices} = roster;
   const familyId = family.id;
@@ -106,13 +96,14 @@ function documentsOf(roster: Roster): Map<string, object> {
     documents.set(familyPaths.family(familyId), family);
   }
   for (const member of members) {
-    const {id: memberId, role, mode} = member;
+    const {id: memberId, role, mode, vouched} = member;
     const mirror: Membership = {
       familyId,
       memberId,
       role,
       mode,
-      oldestSignIn: oldestSignIn(roster, memberId),
+      vouched,
+      signIns: phonesOf(roster, memberId).map(phone => phone.signedInAt),
     };
     documents.set(`${familyPaths.members(familyId)}/${memberId}`, member);
     documents.set(familyPaths.membership(member.userId), mirror);
@@ -157,7 +148,11 @@ export function saveRoster(
 export async function changeRoster(
   context: ServerContext,
   caller: Caller,
-  change: (roster: Roster, me: Member, transaction: Transaction) => Roster,
+  change: (
+    roster: Roster,
+    me: Member,
+    transaction: Transaction,
+  ) => Roster | Promise<Roster>,
 ): Promise<Roster> {
   const {db} = context;
   const {roster} = await commitAndErase(context, async transaction => {
@@ -166,21 +161,8 @@ export async function changeRoster(
       context,
       transaction,
       before,
-      change(before, me, transaction),
+      await change(before, me, transaction),
     );
   });
   return roster;
 }
-
-/** Also answers a phone that is not registered yet, which must choose the phone to replace. */
-export const getRoster: Handler<'getRoster'> = async (
-  _input,
-  {userId},
-  {db},
-) => {
-  const place = await db.runTransaction(
-    transaction => readPlace(db, userId, transaction),
-    {readOnly: true},
-  );
-  return place?.roster ?? null;
-};

@@ -1,6 +1,6 @@
 import {Refusal} from '@kithbell/contract/errors';
 import type {Device, Member} from '@kithbell/contract/family';
-import {otherAdults, phonesOf, type Roster} from '@kithbell/contract/roster';
+import {otherAdults, type Roster} from '@kithbell/contract/roster';
 import type {Instant} from '@kithbell/contract/vocabulary';
 
 /** Above the device limit, since a member who has signed out has no phone. */
@@ -12,11 +12,6 @@ export function memberOf({members}: Roster, memberId: string): Member {
     throw new Refusal('notFound');
   }
   return member;
-}
-
-export function oldestSignIn(roster: Roster, memberId: string): Instant | null {
-  const times = phonesOf(roster, memberId).map(phone => phone.signedInAt);
-  return times.length > 0 ? Math.min(...times) : null;
 }
 
 export function withMemberChanged(
@@ -89,24 +84,37 @@ function recipientsOf(roster: Roster, member: Member): string[] {
   const chosen = member.trustedRecipientIds.filter(id =>
     adults.some(adult => adult.id === id),
   );
-  const standIn = adults.find(({role}) => role === 'admin') ?? adults[0];
+  const standIn =
+    adults.find(({role}) => role === 'admin') ??
+    adults.find(({vouched}) => vouched);
   return chosen.length === 0 && standIn ? [standIn.id] : chosen;
+}
+
+function signInsEndedThrough(member: Member, departed: Device[]): Instant {
+  return Math.max(
+    member.signInsEndedThrough,
+    ...departed
+      .filter(({userId}) => userId === member.userId)
+      .map(({signedInAt}) => signedInAt),
+  );
 }
 
 /** Refuses a roster that has outgrown its plan, counts the phones that went and mends what pointed at them. */
 export function settle(before: Roster, after: Roster): Roster {
   requireRoom(before, after);
-  const departed = idsGone(before.devices, after.devices).length;
+  const goneIds = idsGone(before.devices, after.devices);
+  const departed = before.devices.filter(({id}) => goneIds.includes(id));
   return {
     family: {
       ...after.family,
-      departures: before.family.departures + departed,
+      departures: before.family.departures + departed.length,
       revision: before.family.revision + 1,
     },
     devices: after.devices,
     members: after.members.map(member => ({
       ...member,
       trustedRecipientIds: recipientsOf(after, member),
+      signInsEndedThrough: signInsEndedThrough(member, departed),
       modeSetBy:
         after.members.find(({id}) => id === member.modeSetBy)?.id ?? null,
     })),

@@ -1,9 +1,15 @@
-import {alertsPath, type Alert} from '@kithbell/contract/alerts';
+import {
+  alertsPath,
+  type Alert,
+  type AlertReach,
+} from '@kithbell/contract/alerts';
 import {MINUTE} from '@kithbell/contract/time';
 import type {Instant} from '@kithbell/contract/vocabulary';
 import {
+  and,
   collection,
   onSnapshot,
+  or,
   query,
   where,
   type QuerySnapshot,
@@ -20,8 +26,8 @@ const MAX_OLD_CHANGES = 5;
 
 export interface AlertScope {
   familyId: string;
-  /** Set for a child, who may read only their own alerts. */
-  onlyMemberId: string | null;
+  memberId: string;
+  reach: AlertReach;
   phoneAddedAt: Instant;
 }
 
@@ -60,13 +66,14 @@ export function createAlertListener(
 
   function listen({
     familyId,
-    onlyMemberId,
+    memberId,
+    reach,
     phoneAddedAt,
   }: AlertScope): () => void {
-    const readable = query(
-      collection(ports.backend.firestore(), alertsPath(familyId)),
-      ...(onlyMemberId ? [where('memberId', '==', onlyMemberId)] : []),
-    );
+    const alerts = collection(ports.backend.firestore(), alertsPath(familyId));
+    const own = where('memberId', '==', memberId);
+    const received = where('recipientIds', 'array-contains', memberId);
+    const readable = {all: [], own: [own], addressed: [or(own, received)]};
     const since = (): Instant => Math.max(heardThrough, phoneAddedAt) - OVERLAP;
 
     function onChange(snapshot: QuerySnapshot): void {
@@ -83,7 +90,10 @@ export function createAlertListener(
     const open = (): (() => void) =>
       keepListening(lifetime, onError =>
         onSnapshot(
-          query(readable, where('updatedAt', '>', since())),
+          query(
+            alerts,
+            and(...readable[reach], where('updatedAt', '>', since())),
+          ),
           onChange,
           onError,
         ),

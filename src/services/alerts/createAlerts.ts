@@ -1,4 +1,4 @@
-import {MAX_NOTE_LENGTH} from '@kithbell/contract/alerts';
+import {alertReach, MAX_NOTE_LENGTH} from '@kithbell/contract/alerts';
 import {Refusal} from '@kithbell/contract/errors';
 import {createStore} from 'zustand/vanilla';
 import {keepTrying} from '../core/keepTrying';
@@ -73,7 +73,8 @@ export function createAlerts(
     const {me} = household;
     return {
       familyId: household.family.id,
-      onlyMemberId: me.mode === 'kid' ? me.id : null,
+      memberId: me.id,
+      reach: alertReach(me),
       phoneAddedAt: phone.addedAt,
     };
   }

@@ -1,6 +1,6 @@
 import type {KeyPair} from '../../ports/Cryptography';
 import type {Ports} from '../../ports/Ports';
-import {isString} from './guards';
+import {isString, shapeOf} from './guards';
 import type {Identity, LocalData} from './types';
 
 // Kept twice: losing the id would cost the phone its place and its keys.
@@ -8,20 +8,27 @@ const DEVICE_ID = 'deviceId';
 const DEVICE_ID_COPY = 'deviceIdCopy';
 const KEY_PAIR = 'keyPair.1';
 
+interface Installation {
+  id: string;
+  secret: string;
+}
+
+const isInstallation = shapeOf<Installation>({id: isString, secret: isString});
+
 export function createIdentity(
   {secrets, cryptography}: Ports,
   data: LocalData,
   newId: () => string,
 ): Identity & {load(): Promise<void>} {
-  let deviceId = '';
+  let installation: Installation = {id: '', secret: ''};
   let keyPair: Promise<KeyPair> | undefined;
 
-  async function firstRun(): Promise<string> {
+  async function firstRun(): Promise<Installation> {
     // The Keychain outlives an uninstall, and its keys were another device's.
     await secrets.clear();
-    const id = newId();
-    await data.write({[DEVICE_ID]: id, [DEVICE_ID_COPY]: id});
-    return id;
+    const made = {id: newId(), secret: newId()};
+    await data.write({[DEVICE_ID]: made, [DEVICE_ID_COPY]: made});
+    return made;
   }
 
   async function readOrMakeKeyPair(): Promise<KeyPair> {
@@ -37,12 +44,13 @@ export function createIdentity(
 
   return {
     async load() {
-      deviceId =
-        (await data.read(DEVICE_ID, isString)) ??
-        (await data.read(DEVICE_ID_COPY, isString)) ??
+      installation =
+        (await data.read(DEVICE_ID, isInstallation)) ??
+        (await data.read(DEVICE_ID_COPY, isInstallation)) ??
         (await firstRun());
     },
-    deviceId: () => deviceId,
+    deviceId: () => installation.id,
+    deviceSecret: () => installation.secret,
     keyPair() {
       keyPair ??= readOrMakeKeyPair().catch((error: unknown) => {
         keyPair = undefined;

@@ -2,6 +2,7 @@ import {Refusal, REFUSAL_STATUS, isRefusal} from '@kithbell/contract/errors';
 import {SECOND} from '@kithbell/contract/time';
 import {
   DEVICE_HEADER,
+  DEVICE_SECRET_HEADER,
   endpointOf,
   type Envelope,
 } from '@kithbell/contract/transport';
@@ -41,6 +42,7 @@ export function createServer(
           authorization: `Bearer ${await idToken(refreshToken)}`,
           'content-type': 'application/json',
           [DEVICE_HEADER]: identity.deviceId(),
+          [DEVICE_SECRET_HEADER]: identity.deviceSecret(),
         },
         body: JSON.stringify(input),
         signal,

@@ -71,6 +71,8 @@ export interface Server {
 /** This installation, under this account. */
 export interface Identity {
   deviceId(): string;
+  /** Proves the id to the server. */
+  deviceSecret(): string;
   /** Made on first use. */
   keyPair(): Promise<KeyPair>;
 }

@@ -126,7 +126,8 @@ export function createHouseholdSync(
   }
 
   function onSessionChange(now: SessionState, before: SessionState): void {
-    if (!now.signInLost && (!before.account || before.signInLost)) {
+    // Adding an email is a new sign-in too, which the rules refuse until the server has seen it.
+    if (!now.signInLost && now.account !== before.account) {
       retry();
     }
     // With no family to protect there is nothing to keep, and Welcome is the way back in.

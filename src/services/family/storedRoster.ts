@@ -34,11 +34,13 @@ const isMember = shapeOf<Member>({
   displayName: isString,
   role: oneOf(['admin', 'member']),
   mode: oneOf(MODES),
+  vouched: isBoolean,
   modeSetBy: nullOr(isString),
   trustedRecipientIds: arrayOf(isString),
   trustedNumberCount: isNumber,
   joinedAt: isNumber,
   signedOutAt: nullOr(isNumber),
+  signInsEndedThrough: isNumber,
 });
 
 const isStatus = oneOf(CHANNEL_STATUSES);
@@ -50,6 +52,7 @@ const isDevice = shapeOf<Device>({
   platform: oneOf(PLATFORMS),
   model: isString,
   addedAt: isNumber,
+  secretHash: isString,
   signedInAt: isNumber,
   silenceDueAt: nullOr(isNumber),
   pushToken: isString,

@@ -1,47 +1,29 @@
 import type {CallRequest} from '@kithbell/contract/calls';
-import {familyPaths} from '@kithbell/contract/family';
 import {keyPaths, type LinkMessage} from '@kithbell/contract/keys';
 import {webCryptography} from '../../../dev/standIns/webCryptography';
 import {newAccount, type TestAccount} from '../../support/account';
 import {dumpFirestore} from '../../support/dumpFirestore';
 import {startServer, type TestServer} from '../../support/server';
+import {
+  newAdmin,
+  newAdult,
+  newChild,
+  type Relative,
+} from '../membership/accounts';
 
 let server: TestServer;
-let admin: TestAccount,
-  adult: TestAccount,
-  child: TestAccount,
-  stranger: TestAccount;
+let admin: Relative, adult: Relative, child: Relative;
+let stranger: TestAccount;
 let familyId: string;
 let message: LinkMessage;
 
-const person = {
-  displayName: 'Ana',
-  locale: 'en',
-  phone: {platform: 'android', model: 'Test'},
-} as const;
-
 beforeEach(async () => {
   server = await startServer();
-  [admin, adult, child, stranger] = await Promise.all([
-    newAccount(server),
-    newAccount(server),
-    newAccount(server),
-    newAccount(server),
-  ]);
-  familyId = (await admin.call('createFamily', {name: 'Home', ...person}))
-    .family.id;
-  await server.db
-    .doc(familyPaths.family(familyId))
-    .update({planId: 'premium', deviceLimit: 10});
-  for (const joiner of [adult, child]) {
-    const {code} = await admin.call('createInvite', {
-      requestId: joiner.deviceId,
-    });
-    await joiner.call('joinFamily', {code, ...person});
-  }
-  await server.db
-    .doc(familyPaths.membership(child.userId))
-    .update({mode: 'kid'});
+  admin = await newAdmin(server);
+  adult = await newAdult(server, admin);
+  child = await newChild(server, admin);
+  stranger = await newAccount(server);
+  familyId = admin.familyId;
   const {publicKey} = await webCryptography.newKeyPair();
   message = {
     publicKey,
@@ -192,9 +174,6 @@ test('a deleted member leaves no id among the key documents', async () => {
   await post(adult, admin);
   await adult.call('sendKeyGrants', delivery(admin));
   await admin.call('sendKeyGrants', delivery(adult));
-  const memberId = (
-    await server.db.doc(familyPaths.membership(adult.userId)).get()
-  ).get('memberId');
   await adult.call('requestDeletion', {});
   await server.runJobs();
 
@@ -202,7 +181,7 @@ test('a deleted member leaves no id among the key documents', async () => {
     path.includes('/key'),
   );
   expect(
-    [adult.deviceId, adult.userId, memberId].filter(id =>
+    [adult.deviceId, adult.userId, adult.memberId].filter(id =>
       JSON.stringify(left).includes(id),
     ),
   ).toEqual([]);

@@ -49,9 +49,30 @@ export async function newCode(admin: TestAccount, replaceMemberId?: string) {
 export const join = (account: TestAccount, code: string) =>
   account.call('joinFamily', {code, ...newcomer()});
 
-export async function newAdult(server: TestServer, admin: TestAccount) {
+/** Has used a code, and nobody has vouched for them yet. */
+export async function newJoiner(server: TestServer, admin: TestAccount) {
   const account = await newAccount(server);
   return placed(account, await join(account, await newCode(admin)));
+}
+
+/** The last message of a link, whose sealed keyring the server cannot check. */
+export const vouchFor = (sponsor: TestAccount, joinerId: string) =>
+  sponsor.call('postLinkMessage', {
+    joinerId,
+    message: {
+      publicKey: 'A'.repeat(124),
+      commitment: 'a'.repeat(64),
+      reveal: null,
+      confirmation: 'AAAA',
+      abandoned: false,
+    },
+  });
+
+export async function newAdult(server: TestServer, admin: TestAccount) {
+  const adult = await newJoiner(server, admin);
+  await vouchFor(admin, adult.deviceId);
+  await adult.call('closeLink', {});
+  return adult;
 }
 
 /** Trusted numbers are sealed on a phone, so these tests set only the count that the server sees. */

@@ -1,12 +1,14 @@
 /**
- * `stranger` is the admin of another family. `owner` is an adult member, whom
- * every document in the table is about.
+ * `stranger` is the admin of another family, and `unlinked` an adult for whom
+ * nobody has vouched. `owner` is an adult member, whom every document in
+ * the table is about.
  */
 export const CALLERS = [
   'signedOut',
   'stranger',
   'removed',
   'child',
+  'unlinked',
   'member',
   'admin',
   'owner',
@@ -20,7 +22,7 @@ export type Allowed = Partial<Record<Operation, Caller[]>>;
 
 export const OWNER: Caller[] = ['owner'];
 export const ADULTS: Caller[] = ['member', 'admin', 'owner'];
-export const FAMILY: Caller[] = ['child', ...ADULTS];
+export const FAMILY: Caller[] = ['child', 'unlinked', ...ADULTS];
 
 const SERVER_ONLY: Allowed = {};
 

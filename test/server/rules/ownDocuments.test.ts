@@ -26,7 +26,8 @@ afterAll(() => rules.stop());
 test.each([
   ['families', 'id', 'home', FAMILY],
   ['subscriptions', 'familyId', 'home', FAMILY],
-  [ALERTS, 'memberId', 'child-member', FAMILY],
+  [ALERTS, 'memberId', 'child-member', ['child', ...ADULTS]],
+  [ALERTS, 'memberId', 'unlinked-member', ['unlinked', ...ADULTS]],
   [ALERTS, 'memberId', 'owner-member', ADULTS],
   [ALERTS, 'memberId', 'removed-member', ADULTS],
   [GRANTS, 'userId', 'owner', OWNER],
@@ -45,6 +46,21 @@ test.each([
     ).toEqual(readers);
   },
 );
+
+test.each([
+  ['unlinked-member', ['unlinked', ...ADULTS]],
+  ['child-member', ADULTS],
+  ['admin-member', ADULTS],
+])('alerts sent to %s can be read by %j', async (recipientId, readers) => {
+  expect(
+    await rules.whoMay(db =>
+      db
+        .collection(ALERTS)
+        .where('recipientIds', 'array-contains', recipientId)
+        .get({source: 'server'}),
+    ),
+  ).toEqual(readers);
+});
 
 test('a query cannot reach a second family beside the caller’s own', async () => {
   expect(
@@ -71,6 +87,8 @@ test.each([ALERTS, GRANTS])(
 test.each([
   ['memberships/ME', {role: 'admin'}],
   ['memberships/ME', {mode: 'full'}],
+  ['memberships/ME', {vouched: true}],
+  ['memberships/ME', {signIns: [0]}],
   ['memberships/ME', {familyId: 'home'}],
   ['families/home/members/ME-member', {role: 'admin'}],
   ['families/home/members/ME-member', {mode: 'full'}],

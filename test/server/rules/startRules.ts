@@ -14,6 +14,7 @@ const SIGN_IN_TIME = 1_800_000_000;
 const PLACES = {
   stranger: {familyId: 'elsewhere', role: 'admin', mode: 'full'},
   child: {familyId: 'home', role: 'member', mode: 'kid'},
+  unlinked: {familyId: 'home', role: 'member', mode: 'full'},
   member: {familyId: 'home', role: 'member', mode: 'essentials'},
   admin: {familyId: 'home', role: 'admin', mode: 'full'},
   owner: {familyId: 'home', role: 'member', mode: 'full'},
@@ -53,7 +54,8 @@ export async function startRules() {
     const membership: Membership = {
       ...place,
       memberId: `${userId}-member`,
-      oldestSignIn: SIGN_IN_TIME * SECOND,
+      vouched: userId !== 'unlinked',
+      signIns: [SIGN_IN_TIME * SECOND],
     };
     batch.set(server.db.doc(familyPaths.membership(userId)), membership);
   }

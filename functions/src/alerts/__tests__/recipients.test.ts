@@ -5,6 +5,7 @@ import {chooseRecipients} from '../recipients';
 
 const PEOPLE = [
   {id: 'child', role: 'member', mode: 'kid'},
+  {id: 'unlinked', role: 'member', mode: 'full', vouched: false},
   {id: 'gran', role: 'member', mode: 'essentials'},
   {id: 'admin', role: 'admin', mode: 'full'},
   {id: 'uncle', role: 'member', mode: 'full'},
@@ -22,13 +23,14 @@ describe('the recipients of an alert', () => {
     ['help', 'gran', ['uncle'], 'free', ['uncle', 'admin']],
     ['emergencyCall', 'gran', ['admin'], 'free', ['admin']],
     ['question', 'admin', [], 'free', ['gran']],
+    ['question', 'admin', ['unlinked'], 'free', ['unlinked']],
     ['flagged', 'uncle', [], 'free', ['admin']],
   ])(
     '%s from %s, who trusts %j, on %s: %j',
     (kind, from, trustedRecipientIds, planId, expected) => {
       const members = PEOPLE.map(
         (person, joinedAt) =>
-          ({...person, joinedAt, trustedRecipientIds}) as Member,
+          ({vouched: true, ...person, joinedAt, trustedRecipientIds}) as Member,
       );
       expect(
         chooseRecipients({family: {id: 'home', planId}, members}, from, kind),

@@ -46,6 +46,7 @@ const steps = fc.array(
       'kid',
       'adult',
       'choose',
+      'vouch',
     ),
     fc.nat(),
     fc.nat(),
@@ -70,6 +71,7 @@ test('after any changes, recipients are real adults, phones fit the plan and eac
               ? roster
               : withMemberChanged(roster, id, {mode: 'kid'}),
           adult: withMemberChanged(roster, id, {mode: 'full'}),
+          vouch: withMemberChanged(roster, id, {vouched: true}),
           choose: withMemberChanged(roster, id, {trustedRecipientIds: [other]}),
         };
         try {
@@ -93,9 +95,9 @@ test('after any changes, recipients are real adults, phones fit the plan and eac
           expect(adultIds).toEqual(
             expect.arrayContaining(member.trustedRecipientIds),
           );
-          expect(member.trustedRecipientIds.length > 0).toBe(
-            adultIds.length > 0,
-          );
+          if (otherAdults(roster, member.id).some(({vouched}) => vouched)) {
+            expect(member.trustedRecipientIds).not.toEqual([]);
+          }
         }
       });
     }),

@@ -7,14 +7,9 @@ import {raiseHealthAlert} from '../../alerts/healthAlert';
 import {requireAdult} from '../../core/access';
 import type {Handler, ServerContext} from '../../core/types';
 import {hasPhone} from '../newcomers';
-import {
-  changeRoster,
-  readPlace,
-  requireStandingSignIn,
-  saveRoster,
-  type Place,
-} from '../roster';
+import {changeRoster, readPlace, saveRoster, type Place} from '../roster';
 import {withMemberChanged, withoutMember, withoutPhones} from '../rosterRules';
+import {canSignInAgain, requireStanding} from '../signIns';
 import {commitAndErase, oweErasure, type Erasure} from './erasures';
 
 function afterLeaving(roster: Roster, me: Member, now: Instant): Roster {
@@ -61,7 +56,7 @@ export const requestDeletion: Handler<'requestDeletion'> = async (
   await commitAndErase(context, async transaction => {
     const place = await readPlace(context.db, userId, transaction);
     if (place) {
-      requireStandingSignIn(place, caller);
+      requireStanding(place, caller);
     }
     return deleteAccount(context, transaction, userId, place);
   });
@@ -69,7 +64,7 @@ export const requestDeletion: Handler<'requestDeletion'> = async (
 
 export const signOut: Handler<'signOut'> = async (_input, caller, context) => {
   const {userId, deviceId} = caller;
-  const canReturn = Boolean((await context.auth.getUser(userId)).email);
+  const canReturn = await canSignInAgain(context, userId);
   await commitAndErase(context, async transaction => {
     const place = await readPlace(context.db, userId, transaction);
     if (place && !hasPhone(place.roster, caller)) {
