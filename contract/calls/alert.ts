@@ -18,8 +18,12 @@ export const alertCalls = {
       channel: z.enum(CHANNELS),
       verdict: z.enum(VERDICTS),
       details: sealed.nullable().default(null),
-      /** How long it waited on the phone. Unlike a time, this is right on a wrong clock. */
+      /** How long it waited on the phone, by that phone's clock. */
       ageMs: z.int().nonnegative().default(0),
+      /** The server's time when it was raised, as far as the phone knew. */
+      happenedAt: z.int().default(0),
+      /** When the server had last heard from the phone, at that moment. */
+      notBefore: z.int().nonnegative().default(0),
       repeatOf: documentId.nullable().default(null),
     }),
     BURST,

@@ -1,27 +1,23 @@
-import {
-  ALERT_LIFETIME,
-  alertsPath,
-  REPEAT_WINDOW,
-  type Alert,
-} from '@kithbell/contract/alerts';
+import {alertsPath, REPEAT_WINDOW, type Alert} from '@kithbell/contract/alerts';
 import {Refusal} from '@kithbell/contract/errors';
 import {familyPaths, type Family, type Member} from '@kithbell/contract/family';
 import {readDocument, requireMember} from '../core/access';
 import type {Handler} from '../core/types';
 import {requireCurrentKey} from '../keys';
 import {alertPath, createAlert, updateAlert} from './alertDocument';
+import {dateAlert} from './dateAlert';
 
 /** Keeps an alert small. The next repeat starts another. */
 const MAX_COUNT = 200;
 
 export const postAlert: Handler<'postAlert'> = async (
-  {id, kind, channel, verdict, details, ageMs, repeatOf},
+  {id, kind, channel, verdict, details, repeatOf, ...timing},
   caller,
   context,
 ) => {
   const {db} = context;
   const {familyId, memberId, device} = await requireMember(db, caller);
-  const createdAt = context.now() - Math.min(ageMs, ALERT_LIFETIME);
+  const createdAt = dateAlert(timing, context.now());
 
   const countingThis = db
     .collection(alertsPath(familyId))

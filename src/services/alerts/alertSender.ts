@@ -2,6 +2,7 @@ import type {Alert} from '@kithbell/contract/alerts';
 import {isRefusal, Refusal, type RefusalCode} from '@kithbell/contract/errors';
 import {createOutbox} from '../core/outbox';
 import type {Outbox} from '../core/types';
+import {thisDevice} from '../family/thisDevice';
 import type {Sealed} from '../keys/types';
 import type {Needs} from '../Services';
 import {asksForAnswer} from './alertNotice';
@@ -29,7 +30,9 @@ export interface AlertSender {
   lateParts: Outbox<LatePart>;
   load(): Promise<void>;
   repeatOf(outgoing: OutgoingAlert): string | null;
-  raise(facts: Omit<OutgoingAlert, 'id' | 'raisedAt'>): Promise<string>;
+  raise(
+    facts: Pick<OutgoingAlert, 'kind' | 'channel' | 'verdict' | 'details'>,
+  ): Promise<string>;
   resolve(alertId: string, reply: Reply | null): Promise<void>;
 }
 
@@ -78,15 +81,13 @@ export function createAlertSender(
   }
 
   async function post(outgoing: OutgoingAlert): Promise<void> {
-    const {id, kind, channel, verdict, details, raisedAt} = outgoing;
+    const {id, details, raisedAt, ...facts} = outgoing;
     const alert = await withOrWithoutSeal(
       () => details && sealDetails(keys, id, details),
       sealed =>
         server.call('postAlert', {
+          ...facts,
           id,
-          kind,
-          channel,
-          verdict,
           details: sealed,
           ageMs: Math.max(0, Math.round(clock.now() - raisedAt)),
           repeatOf: series.repeatOf(outgoing),
@@ -137,7 +138,13 @@ export function createAlertSender(
         throw new Refusal('rateLimited');
       }
       const id = core.newId();
-      await alerts.add({...facts, id, raisedAt: clock.now()});
+      await alerts.add({
+        ...facts,
+        id,
+        raisedAt: clock.now(),
+        happenedAt: Math.round(core.now()),
+        notBefore: thisDevice({core, family})?.lastSeenAt ?? 0,
+      });
       return id;
     },
     async resolve(id, reply) {

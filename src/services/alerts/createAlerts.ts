@@ -56,7 +56,6 @@ export function createAlerts(
       repeatOf: sender.repeatOf,
       memberId: me.id,
       deviceId: identity.deviceId(),
-      clockOffset: core.now() - ports.clock.now(),
     });
     const unreadHere = alerts.filter(
       alert => alert.state === 'new' && alert.memberId !== me.id,

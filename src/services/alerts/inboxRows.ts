@@ -11,8 +11,6 @@ export interface InboxSources {
   repeatOf(outgoing: OutgoingAlert): string | null;
   memberId: string;
   deviceId: string;
-  /** What to add to the phone's own clock. */
-  clockOffset: number;
 }
 
 const hasDetails = oneOf(EVENT_ALERT_KINDS);
@@ -43,7 +41,7 @@ function storedRow(opened: OpenedAlert, late: LatePart[] = []): InboxAlert {
 
 /** The stored alerts, and this phone's unsent ones as the server will file them. Newest first. */
 export function inboxRows(sources: InboxSources): InboxAlert[] {
-  const {stored, memberId, deviceId, clockOffset} = sources;
+  const {stored, memberId, deviceId} = sources;
   const late = new Map<string, LatePart[]>();
   for (const part of sources.lateParts) {
     late.set(part.alertId, [...(late.get(part.alertId) ?? []), part]);
@@ -58,12 +56,18 @@ export function inboxRows(sources: InboxSources): InboxAlert[] {
   const unsentHolders = new Map<string, string>();
 
   for (const outgoing of sources.outgoing) {
-    const {raisedAt, ...facts} = outgoing;
-    if (rows.has(facts.id) || counted.has(facts.id)) {
+    const {
+      id,
+      kind,
+      channel,
+      verdict,
+      details,
+      happenedAt: createdAt,
+    } = outgoing;
+    if (rows.has(id) || counted.has(id)) {
       continue;
     }
-    const createdAt = raisedAt + clockOffset;
-    const series = seriesOf(outgoing) ?? facts.id;
+    const series = seriesOf(outgoing) ?? id;
     const holderId = unsentHolders.get(series) ?? sources.repeatOf(outgoing);
     const holder = rows.get(holderId ?? '');
     if (
@@ -73,9 +77,13 @@ export function inboxRows(sources: InboxSources): InboxAlert[] {
       holder.count += 1;
       continue;
     }
-    unsentHolders.set(series, facts.id);
-    rows.set(facts.id, {
-      ...facts,
+    unsentHolders.set(series, id);
+    rows.set(id, {
+      id,
+      kind,
+      channel,
+      verdict,
+      details,
       memberId,
       deviceId,
       state: 'new',

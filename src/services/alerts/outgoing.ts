@@ -21,6 +21,10 @@ export interface OutgoingAlert {
   details: AlertDetails | null;
   /** By the phone's own clock, uncorrected. */
   raisedAt: Instant;
+  /** The same, corrected by the server's last reply. */
+  happenedAt: Instant;
+  /** The phone's last health report before then, as the server dated it. */
+  notBefore: Instant;
 }
 
 /** A sealed part that follows its alert, because no key was fit for use. */
@@ -38,6 +42,8 @@ export const isOutgoingAlert = shapeOf<OutgoingAlert>({
   verdict: oneOf(VERDICTS),
   details: nullOr(areDetails),
   raisedAt: isNumber,
+  happenedAt: isNumber,
+  notBefore: isNumber,
 });
 
 export const isLatePart = shapeOf<LatePart>({

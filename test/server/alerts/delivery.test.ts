@@ -81,6 +81,29 @@ describe('sending alerts', () => {
     expect(Math.abs(createdAt - happenedAt)).toBeLessThan(MINUTE);
   });
 
+  it.each([
+    ['jumps ahead before it is sent', 0, 20 * DAY, 0],
+    ['gains an hour before it is sent', 0, HOUR, 0],
+    ['was reset, and is put right on reconnecting', -20 * DAY, 0, 5 * HOUR],
+  ])(
+    'never dates an alert early when the clock %s',
+    async (_, errorAtFirst, errorLater, lateBy) => {
+      const [ana, dad] = await startFamily(server, ['Ana', 'Dad']);
+      await dad.settled();
+      dad.setAirplaneMode(true);
+      await server.pass(3 * HOUR, 3 * HOUR);
+      dad.faults.clockErrorMs = errorAtFirst;
+      const happenedAt = server.clock.now();
+      const id = await raiseScam(dad, 1);
+
+      await server.pass(5 * HOUR, 5 * HOUR);
+      dad.faults.clockErrorMs = errorLater;
+      dad.setAirplaneMode(false);
+      const {createdAt} = await seeAlert(ana, id);
+      expect(Math.abs(createdAt - happenedAt - lateBy)).toBeLessThan(MINUTE);
+    },
+  );
+
   it('still tells the family when the phone cannot save', async () => {
     const [ana, dad] = await startFamily(server, ['Ana', 'Dad']);
     dad.faults.storageWriteFails = () => true;
