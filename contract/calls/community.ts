@@ -12,7 +12,7 @@ import {sha256Hex} from './fields';
 
 export interface WatchListUpdate {
   version: number;
-  /** The list reflects every report and record up to then. */
+  /** The list reflects every report and record up to then; 0 before the first build. */
   builtAt: Instant;
   /** Of the shards' checksums run together, once the update is applied. */
   checksum: string;

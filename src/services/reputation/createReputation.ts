@@ -1,7 +1,6 @@
 import {isRatedScam, prefixOf} from '@kithbell/contract/community';
 import {Refusal} from '@kithbell/contract/errors';
 import {MINUTE} from '@kithbell/contract/time';
-import type {Instant} from '@kithbell/contract/vocabulary';
 import {isOnWatchList} from '@kithbell/contract/watchList';
 import {createStore} from 'zustand/vanilla';
 import {reputationOf} from '../../domain/reputation';
@@ -87,10 +86,10 @@ export function createReputation({
   }
 
   /** A cached Scam rating that a later list lacks has been cleared, verified or has expired. */
-  function forgetCorrectedAnswers(builtAt: Instant): void {
+  function forgetCorrectedAnswers(): void {
     const corrected = [...cache.answers].filter(
       ([, {fetchedAt, entries}]) =>
-        fetchedAt <= builtAt &&
+        fetchedAt <= (list.updatedAt ?? 0) &&
         entries.some(
           entry =>
             isRatedScam(entry) &&
@@ -113,7 +112,7 @@ export function createReputation({
     const downloaded = await download(list);
     list = downloaded.list;
     const saving = storage.save(list, downloaded.changes);
-    forgetCorrectedAnswers(downloaded.builtAt);
+    forgetCorrectedAnswers();
     lifetime.run(publish);
     await saving;
   });

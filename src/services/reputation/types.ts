@@ -5,7 +5,7 @@ import type {Reputation} from '../../domain/types';
 import type {Service, Watched} from '../core/types';
 
 export interface ReputationState {
-  /** When the phone last knew its watch list to be current. */
+  /** When the server built the watch list that the phone holds. */
   watchListUpdatedAt: Instant | null;
   /** Sixteen strings. The array is replaced only when the list changes. */
   watchListShards: readonly string[];

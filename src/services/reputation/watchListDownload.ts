@@ -1,7 +1,6 @@
 import type {WatchListUpdate} from '@kithbell/contract/calls/community';
 import {Refusal} from '@kithbell/contract/errors';
 import {MINUTE} from '@kithbell/contract/time';
-import type {Instant} from '@kithbell/contract/vocabulary';
 import {checksumFrom} from '@kithbell/contract/watchList';
 import {
   applyChanges,
@@ -26,7 +25,6 @@ const isUpdate = shapeOf<WatchListUpdate>({
 export interface Download {
   /** Its shards are the same array as before unless one changed. */
   list: HeldWatchList;
-  builtAt: Instant;
   /** Null when shards were replaced. */
   changes: WatchListChanges | null;
 }
@@ -35,7 +33,6 @@ export interface Download {
 export function createWatchListDownload({
   ports,
   server,
-  now,
 }: Core): (held: HeldWatchList) => Promise<Download> {
   const lastHashed: Array<{shard: string; checksum: string}> = [];
 
@@ -84,11 +81,10 @@ export function createWatchListDownload({
     return {
       list: {
         version: update.version,
-        updatedAt: now(),
+        updatedAt: update.builtAt || null,
         shards: same ? held.shards : shards,
         directory: update.directory ?? held.directory,
       },
-      builtAt: update.builtAt,
       changes: update.shards ? null : update.changes,
     };
   }

@@ -1,4 +1,4 @@
-import {MINUTE} from '@kithbell/contract/time';
+import {DAY, MINUTE} from '@kithbell/contract/time';
 import {addReports, loadSamples} from '../../../dev/samples/load';
 import {
   BANK,
@@ -99,15 +99,28 @@ test('small changes are saved without rewriting the shards, and large ones fold 
 
 test('a sync that finds no change moves the date and keeps the same shards', async () => {
   await changeList(server.db, madeUpHashes(0, 50));
+  await server.runJobs();
   const {reputation} = (await syncedPhone()).services;
   const before = reputation.state.getState();
   await server.pass(5 * MINUTE);
+  await reputation.sync();
 
   const after = reputation.state.getState();
   expect(after.watchListShards).toBe(before.watchListShards);
   expect(after.watchListUpdatedAt).toBeGreaterThan(
     Number(before.watchListUpdatedAt) + MINUTE,
   );
+});
+
+test('while the build is down, syncing does not make the list look newer', async () => {
+  await server.runJobs();
+  const {reputation} = (await syncedPhone()).services;
+  const {watchListUpdatedAt} = reputation.state.getState();
+  server.clock.advance(DAY);
+  await reputation.sync();
+
+  expect(watchListUpdatedAt).not.toBeNull();
+  expect(reputation.state.getState()).toMatchObject({watchListUpdatedAt});
 });
 
 test('a broken download leaves the last good list in place', async () => {
