@@ -21,6 +21,9 @@ export const MAX_LABEL_LENGTH = 100;
 export const MAX_SUBJECT_LENGTH = 320;
 export const ENTRIES_PER_CALL = 200;
 
+/** A tombstone is deleted once the family's lists have changed this many times since. */
+export const REMEMBERED_CHANGES = 20_000;
+
 export const listPaths = {
   entries: (familyId: string): string => `families/${familyId}/listEntries`,
   head: (familyId: string): string => `families/${familyId}/listState/head`,
@@ -55,7 +58,7 @@ export interface SealedEntry extends ListAddress {
   removed: false;
 }
 
-/** Kept as long as the family, so that a phone learns of it however long it was away. */
+/** Tells the other phones of a removal. */
 export interface Tombstone {
   id: string;
   revision: number;
@@ -70,6 +73,8 @@ export interface ListChanges {
   /** The revision to ask from next. */
   through: number;
   hasMore: boolean;
+  /** Every entry that exists, for a phone so far behind that tombstones it needs may have gone. */
+  census: {ids: string[]; revision: number} | null;
 }
 
 export interface ListOutcome {

@@ -37,7 +37,11 @@ export const listCalls = {
     BATCH,
   ),
   getListChanges: defineCall<ListChanges>()(
-    z.strictObject({since: z.int().nonnegative()}),
+    z.strictObject({
+      since: z.int().nonnegative(),
+      /** The revision of a census that came with an earlier page. */
+      censusRevision: z.int().nonnegative().default(0),
+    }),
     {perMinute: 600},
   ),
   /** Answers with the next entries that are sealed under a key older than `keyVersion`. */

@@ -13,6 +13,7 @@ import type {Handler} from '../core/types';
 import {requireCurrentKey} from '../keys';
 import {listTransaction} from './listTransaction';
 import {openLists, type ListWriter, type NewEntry} from './listWriter';
+import {deleteOldTombstones} from './tombstones';
 
 interface Edit {
   editor: ListEditor;
@@ -114,7 +115,7 @@ export const changeLists: Handler<'changeLists'> = async (
   const ids = [...new Set([...add.map(({id}) => id), ...remove])];
   const keyVersions = [...new Set(add.map(({keyVersion}) => keyVersion))];
 
-  return listTransaction(db, async transaction => {
+  const saved = await listTransaction(db, async transaction => {
     const [{docs: memberDocuments}] = await Promise.all([
       transaction.get(db.collection(familyPaths.members(familyId))),
       ...keyVersions.map(version =>
@@ -139,13 +140,15 @@ export const changeLists: Handler<'changeLists'> = async (
     add.forEach(entry => addEntry(edit, entry));
     removeEntries(edit, [...new Set(remove)]);
 
-    edit.lists.save();
+    const revision = edit.lists.save();
     for (const document of memberDocuments) {
       const trustedNumberCount = members.get(document.id)?.trustedNumberCount;
       if (trustedNumberCount !== document.get('trustedNumberCount')) {
         transaction.update(document.ref, {trustedNumberCount});
       }
     }
-    return edit.outcome;
+    return {outcome: edit.outcome, revision};
   });
+  await deleteOldTombstones(db, familyId, saved.revision);
+  return saved.outcome;
 };

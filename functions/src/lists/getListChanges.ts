@@ -1,11 +1,12 @@
 import {listPaths, type ListDocument} from '@kithbell/contract/lists';
 import {requireMember, requireVouched} from '../core/access';
 import type {Handler} from '../core/types';
+import {censusIfNeeded} from './tombstones';
 
 const PAGE_SIZE = 500;
 
 export const getListChanges: Handler<'getListChanges'> = async (
-  {since},
+  {since, censusRevision},
   caller,
   {db},
 ) => {
@@ -29,5 +30,6 @@ export const getListChanges: Handler<'getListChanges'> = async (
     changes: changes.filter(isForCaller),
     through: changes.at(-1)?.revision ?? since,
     hasMore: changes.length === PAGE_SIZE,
+    census: await censusIfNeeded(db, familyId, Math.max(since, censusRevision)),
   };
 };

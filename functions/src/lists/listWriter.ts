@@ -24,8 +24,8 @@ export interface ListWriter {
   reseal(entry: SealedEntry, seal: Seal): void;
   strand(entry: SealedEntry): void;
   remove(id: string): void;
-  /** Hands the changes to the transaction, which can read nothing afterwards. */
-  save(): void;
+  /** Hands the changes to the transaction, which can read nothing afterwards. Returns the latest revision. */
+  save(): number;
 }
 
 const emptyHead = (): ListHead => ({
@@ -101,6 +101,7 @@ export async function openLists(
       } else if (changed.size > 0) {
         transaction.create(headReference, head);
       }
+      return head.revision;
     },
   };
 }

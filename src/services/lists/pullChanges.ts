@@ -44,10 +44,11 @@ export async function pullChanges(
     }
   }
 
+  let censusRevision = 0;
   for (let more = true; more;) {
-    const {changes, through, hasMore} = await core.server.call(
+    const {changes, through, hasMore, census} = await core.server.call(
       'getListChanges',
-      {since: progress.appliedRevision},
+      {since: progress.appliedRevision, censusRevision},
     );
     const {linked, keyVersion} = keys.state.getState();
     const tooNew = changes.find(
@@ -64,12 +65,16 @@ export async function pullChanges(
     );
 
     usable.forEach((change, index) => apply(change, entries[index]));
+    if (census) {
+      replica.keepOnly(census.ids);
+      censusRevision = census.revision;
+    }
     const before = {...progress};
     progress.appliedRevision = reached;
     if (!tooNew && !hasMore) {
       progress.holdsKidList = me?.mode === 'kid';
     }
-    if (!shallow(before, progress)) {
+    if (census || !shallow(before, progress)) {
       core.lifetime.run(replica.save);
     }
     more = hasMore && !tooNew;

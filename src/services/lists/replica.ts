@@ -31,6 +31,8 @@ export interface Replica extends Omit<EntryTable, 'add' | 'delete'> {
   put(entry: ListEntry): void;
   withdraw(entry: ListEntry): void;
   forget(entryId: string): void;
+  /** Forgets what the server once took and no longer has. */
+  keepOnly(entryIds: readonly string[]): void;
   load(): Promise<void>;
   /** Writes the shards that changed, together with the progress. */
   save(): Promise<void>;
@@ -113,6 +115,13 @@ export function createReplica(
     // Even an unsent entry needs a removal: its reply may be all that was lost.
     withdraw: entry =>
       entry.source === 'auto' ? forget(entry.id) : replace(entry, true),
+    keepOnly(entryIds) {
+      const kept = new Set(entryIds);
+      [...shards.values()]
+        .flatMap(shard => [...shard.values()])
+        .filter(({id, revision}) => revision !== null && !kept.has(id))
+        .forEach(({id}) => forget(id));
+    },
     async load() {
       const [summary, stored] = await Promise.all([
         data.read(PROGRESS, isSummary),
