@@ -25,7 +25,10 @@ export function phonesOf({devices}: Roster, memberId: string): Device[] {
 }
 
 /** Those whom the admin may choose to receive this member's alerts. */
-export function otherAdults({members}: Roster, memberId: string): Member[] {
+export function otherAdults(
+  {members}: Pick<Roster, 'members'>,
+  memberId: string,
+): Member[] {
   return members.filter(({id, mode}) => id !== memberId && mode !== 'kid');
 }
 

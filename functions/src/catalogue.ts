@@ -2,7 +2,7 @@ import {alertHandlers, alertJobs} from './alerts';
 import {communityHandlers, communityJobs} from './community';
 import type {Handlers, Job} from './core/types';
 import {keyHandlers} from './keys';
-import {listHandlers, listJobs} from './lists';
+import {listHandlers} from './lists';
 import {membershipHandlers, membershipJobs} from './membership';
 
 export const handlers: Handlers = {
@@ -16,6 +16,5 @@ export const handlers: Handlers = {
 export const jobs: Record<string, Job> = {
   ...communityJobs,
   ...membershipJobs,
-  ...listJobs,
   ...alertJobs,
 };

@@ -9,7 +9,7 @@ import {
   type Actor,
 } from '../core/access';
 import type {Caller, Handler, ServerContext} from '../core/types';
-import {requireCurrentKey} from '../keys';
+import {requireCurrentKey} from '../keys/requireCurrentKey';
 import {alertPath, updateAlert} from './alertDocument';
 
 /** Null leaves the alert as it is, so that a retry changes nothing. */

@@ -3,7 +3,7 @@ import {Refusal} from '@kithbell/contract/errors';
 import {familyPaths, type Family, type Member} from '@kithbell/contract/family';
 import {readDocument, requireMember} from '../core/access';
 import type {Handler} from '../core/types';
-import {requireCurrentKey} from '../keys';
+import {requireCurrentKey} from '../keys/requireCurrentKey';
 import {alertPath, createAlert, updateAlert} from './alertDocument';
 import {dateAlert} from './dateAlert';
 

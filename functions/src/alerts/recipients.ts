@@ -1,10 +1,11 @@
 import type {AlertKind} from '@kithbell/contract/alerts';
 import type {Family, Member} from '@kithbell/contract/family';
 import {recipientsOnPlan} from '@kithbell/contract/plans';
+import {otherAdults} from '@kithbell/contract/roster';
 
 export interface AlertAudience {
   family: Pick<Family, 'id' | 'planId'>;
-  members: readonly Member[];
+  members: Member[];
 }
 
 const FOR_THE_ADMIN: AlertKind[] = ['kidBlock', 'help', 'emergencyCall'];
@@ -21,9 +22,9 @@ export function chooseRecipients(
   kind: AlertKind,
 ): string[] {
   const member = members.find(({id}) => id === memberId);
-  const adults = members
-    .filter(({id, mode}) => id !== memberId && mode !== 'kid')
-    .sort((a, b) => a.joinedAt - b.joinedAt);
+  const adults = otherAdults({members}, memberId).sort(
+    (a, b) => a.joinedAt - b.joinedAt,
+  );
   const admin = adults.find(({role}) => role === 'admin');
   const trusted = (member?.trustedRecipientIds ?? []).filter(id =>
     adults.some(adult => adult.id === id),

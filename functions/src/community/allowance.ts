@@ -1,11 +1,10 @@
 import {DAILY_REPORT_LIMIT} from '@kithbell/contract/community';
 import {Refusal} from '@kithbell/contract/errors';
 import {FieldValue} from 'firebase-admin/firestore';
+import {deleteMatching} from '../core/deleteMatching';
 import type {ServerContext} from '../core/types';
 import {ALLOWANCES, dayOf} from './documents';
 import {anonymousId} from './hashes';
-
-const PAGE_SIZE = 400;
 
 /**
  * Takes one of the family's subjects for the day; the same subject again is
@@ -45,14 +44,7 @@ export async function deleteOldAllowances({
   db,
   now,
 }: ServerContext): Promise<void> {
-  const old = db
-    .collection(ALLOWANCES)
-    .where('day', '<', dayOf(now()))
-    .select()
-    .limit(PAGE_SIZE);
-  for (let page = await old.get(); !page.empty; page = await old.get()) {
-    const batch = db.batch();
-    page.forEach(({ref}) => batch.delete(ref));
-    await batch.commit();
-  }
+  await deleteMatching(
+    db.collection(ALLOWANCES).where('day', '<', dayOf(now())),
+  );
 }

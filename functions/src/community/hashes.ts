@@ -1,10 +1,9 @@
 import {checksumFrom} from '@kithbell/contract/watchList';
-import {createHash, createHmac} from 'node:crypto';
+import {createHmac} from 'node:crypto';
+import {sha256} from '../core/sha256';
 import type {ServerContext} from '../core/types';
 
-export function sha256(text: string): string {
-  return createHash('sha256').update(text).digest('hex');
-}
+export {sha256};
 
 export function checksumOf(text: string): string {
   return checksumFrom(sha256(text));

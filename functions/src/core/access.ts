@@ -4,6 +4,7 @@ import {
   type Device,
   type Membership,
 } from '@kithbell/contract/family';
+import type {Roster} from '@kithbell/contract/roster';
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
 import type {Caller} from './types';
 
@@ -28,6 +29,10 @@ export function isCallersPhone(device: Device, caller: Caller): boolean {
     device.userId === caller.userId &&
     device.secretHash === caller.secretHash
   );
+}
+
+export function hasPhone({devices}: Roster, caller: Caller): boolean {
+  return devices.some(device => isCallersPhone(device, caller));
 }
 
 /** The caller must be in a family, on one of their own registered phones. */

@@ -10,7 +10,7 @@ import {
 } from '@kithbell/contract/lists';
 import {requireMember, requireVouched} from '../core/access';
 import type {Handler} from '../core/types';
-import {requireCurrentKey} from '../keys';
+import {requireCurrentKey} from '../keys/requireCurrentKey';
 import {listTransaction} from './listTransaction';
 import {openLists, type ListWriter, type NewEntry} from './listWriter';
 import {deleteOldTombstones} from './tombstones';

@@ -3,5 +3,3 @@ import {getListChanges} from './getListChanges';
 import {resealLists} from './resealLists';
 
 export const listHandlers = {changeLists, getListChanges, resealLists};
-
-export const listJobs = {};

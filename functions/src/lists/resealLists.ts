@@ -5,7 +5,7 @@ import {
 } from '@kithbell/contract/lists';
 import {requireAdmin, requireMember} from '../core/access';
 import type {Handler} from '../core/types';
-import {requireCurrentKey} from '../keys';
+import {requireCurrentKey} from '../keys/requireCurrentKey';
 import {listTransaction} from './listTransaction';
 import {openLists} from './listWriter';
 

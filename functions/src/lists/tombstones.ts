@@ -6,7 +6,7 @@ import {
 } from '@kithbell/contract/lists';
 import type {Firestore} from 'firebase-admin/firestore';
 import {readDocument} from '../core/access';
-import {deleteMatching} from '../membership/deletion/deleteMatching';
+import {deleteMatching} from '../core/deleteMatching';
 
 export async function deleteOldTombstones(
   db: Firestore,

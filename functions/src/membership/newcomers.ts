@@ -7,15 +7,10 @@ import {
 import type {Roster} from '@kithbell/contract/roster';
 import type {Instant} from '@kithbell/contract/vocabulary';
 import {randomUUID} from 'node:crypto';
-import {isCallersPhone} from '../core/access';
 import type {Caller} from '../core/types';
 import {withPhone} from './rosterRules';
 
 export type Newcomer = Omit<CallInput<'joinFamily'>, 'code'>;
-
-export function hasPhone({devices}: Roster, caller: Caller): boolean {
-  return devices.some(device => isCallersPhone(device, caller));
-}
 
 /** Nothing counts as on until the phone itself says so. */
 export function newPhone(

@@ -1,8 +1,8 @@
 import {Refusal} from '@kithbell/contract/errors';
-import {requireAdmin, requireAdult} from '../core/access';
+import {hasPhone, requireAdmin, requireAdult} from '../core/access';
 import type {Handler} from '../core/types';
 import {commitAndErase} from './deletion/erasures';
-import {hasPhone, newPhone} from './newcomers';
+import {newPhone} from './newcomers';
 import {changeRoster, readPlace, saveRoster} from './roster';
 import {withMemberChanged, withoutPhones, withPhone} from './rosterRules';
 import {canSignInAgain, requireStanding} from './signIns';

@@ -9,7 +9,7 @@ import {
 import {inOrder, phonesOf, type Roster} from '@kithbell/contract/roster';
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
 import {isDeepStrictEqual} from 'node:util';
-import {readDocument} from '../core/access';
+import {hasPhone, readDocument} from '../core/access';
 import type {Caller, ServerContext} from '../core/types';
 import {
   commitAndErase,
@@ -17,7 +17,6 @@ import {
   remainsOf,
   type Erasure,
 } from './deletion/erasures';
-import {hasPhone} from './newcomers';
 import {memberOf, settle} from './rosterRules';
 
 export async function readRoster(

@@ -1,6 +1,6 @@
 import {Refusal} from '@kithbell/contract/errors';
+import {hasPhone} from '../core/access';
 import type {Caller, ServerContext} from '../core/types';
-import {hasPhone} from './newcomers';
 import type {Place} from './roster';
 
 // Firebase cannot end one phone's sign-in without ending all of the account's,

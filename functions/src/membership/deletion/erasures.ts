@@ -5,6 +5,7 @@ import {Filter, type Transaction} from 'firebase-admin/firestore';
 import {randomUUID} from 'node:crypto';
 import {eraseMemberAlerts} from '../../alerts/eraseMemberAlerts';
 import {readDocument} from '../../core/access';
+import {deleteMatching} from '../../core/deleteMatching';
 import {logFailure} from '../../core/logFailure';
 import type {Job, ServerContext} from '../../core/types';
 import {eraseDeviceKeys} from '../../keys/eraseDeviceKeys';
@@ -12,7 +13,6 @@ import {eraseMemberEntries} from '../../lists/eraseMemberEntries';
 import {forEachDue} from '../forEachDue';
 import {ERASURES, guessesPath, INVITES, PURCHASES} from '../records';
 import {idsGone} from '../rosterRules';
-import {deleteMatching} from './deleteMatching';
 
 /**
  * Clean-up that is owed. It is stored along with the change that calls for it

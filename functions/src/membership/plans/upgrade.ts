@@ -4,8 +4,8 @@ import {
   type Family,
   type Membership,
 } from '@kithbell/contract/family';
-import {createHash} from 'node:crypto';
 import {readDocument, requireAdult} from '../../core/access';
+import {sha256} from '../../core/sha256';
 import type {Caller, Handler, ServerContext} from '../../core/types';
 import {findInvite, requireLive} from '../inviteCodes';
 import {PURCHASES, type Purchase} from '../records';
@@ -65,7 +65,7 @@ export const redeemPurchase: Handler<'redeemPurchase'> = async (
   }
   const purchase: Purchase = {
     // A store's id may hold characters that a document's cannot.
-    id: createHash('sha256').update(verified.purchaseId).digest('hex'),
+    id: sha256(verified.purchaseId),
     familyId,
     receipt,
     status: verified.status,
