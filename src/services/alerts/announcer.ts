@@ -2,6 +2,7 @@ import {arrivedAt} from '@kithbell/contract/alerts';
 import {DAY} from '@kithbell/contract/time';
 import type {Instant} from '@kithbell/contract/vocabulary';
 import {arrayOf, isString} from '../core/guards';
+import {thisDevice} from '../family/thisDevice';
 import type {Needs} from '../Services';
 import {newsOf} from './alertNotice';
 import type {OpenedAlert} from './sealedParts';
@@ -40,9 +41,7 @@ export function createAnnouncer({
     async announce(opened) {
       const {alert} = opened;
       const {household} = family.state.getState();
-      const thisPhone = household?.devices.find(
-        ({id}) => id === core.identity.deviceId(),
-      );
+      const thisPhone = thisDevice({core, family});
       // What came before this phone did is history, not news.
       if (!household || !thisPhone || arrivedAt(alert) < thisPhone.addedAt) {
         return;

@@ -3,6 +3,7 @@ import {Refusal} from '@kithbell/contract/errors';
 import {createStore} from 'zustand/vanilla';
 import {keepTrying} from '../core/keepTrying';
 import {oneAtATime} from '../core/oneAtATime';
+import {thisDevice} from '../family/thisDevice';
 import type {FamilyState} from '../family/types';
 import type {Needs} from '../Services';
 import {createAlertFeed} from './alertFeed';
@@ -65,7 +66,7 @@ export function createAlerts(
   }
 
   function scopeOf({phase, household}: FamilyState): AlertScope | null {
-    const phone = household?.devices.find(({id}) => id === identity.deviceId());
+    const phone = thisDevice(services);
     if (phase !== 'active' || !phone) {
       return null;
     }

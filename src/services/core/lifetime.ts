@@ -1,6 +1,7 @@
 import {isRefusal} from '@kithbell/contract/errors';
 import {shallow} from 'zustand/vanilla/shallow';
 import type {Clock} from '../../ports/Clock';
+import {nextTick} from './nextTick';
 import type {Lifetime} from './types';
 
 export interface LifetimeControls extends Lifetime {
@@ -102,7 +103,7 @@ export function createLifetime(clock: Clock): LifetimeControls {
     wake() {
       run(async () => {
         // Services start Firebase a tick late, so that a ringing call is answered first.
-        await new Promise<void>(resolve => clock.after(0, resolve));
+        await nextTick(clock);
         [...wakeWork].forEach(run);
       });
       return settled();

@@ -5,10 +5,11 @@ import {createStore} from 'zustand/vanilla';
 import type {PermissionKind} from '../../ports/Permissions';
 import {arrayOf, isString} from '../core/guards';
 import {oneAtATime} from '../core/oneAtATime';
+import {thisDevice} from '../family/thisDevice';
 import type {Needs} from '../Services';
 import {createBackgroundWorker} from './backgroundWork';
 import {coverageOf, type Duty} from './channels';
-import {createHealthReporter, thisDevice} from './healthReporter';
+import {createHealthReporter} from './healthReporter';
 import type {Coverage, CoverageState} from './types';
 
 const SKIPPED = 'skippedPermissions';

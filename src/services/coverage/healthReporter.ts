@@ -4,20 +4,11 @@ import {HOUR} from '@kithbell/contract/time';
 import type {Instant} from '@kithbell/contract/vocabulary';
 import {shallow} from 'zustand/vanilla/shallow';
 import {keepTrying} from '../core/keepTrying';
+import {nextTick} from '../core/nextTick';
+import {thisDevice} from '../family/thisDevice';
 import type {Needs} from '../Services';
-import {nextTick} from '../session/nextTick';
 
 const HEARTBEAT_EVERY = HOUR;
-
-/** This phone as the family sees it. */
-export function thisDevice({
-  core,
-  family,
-}: Needs<'family'>): Device | undefined {
-  return family.state
-    .getState()
-    .household?.devices.find(({id}) => id === core.identity.deviceId());
-}
 
 function agree(known: HealthReport, report: HealthReport): boolean {
   return (Object.keys(report) as Array<keyof HealthReport>).every(field =>
@@ -51,7 +42,7 @@ export function createHealthReporter(
   }
 
   return keepTrying(lifetime, async () => {
-    await nextTick(core);
+    await nextTick(core.ports.clock);
     const report = await read();
     const device = thisDevice({core, family});
     if (!device || !core.ports.network.isOnline() || isKnown(report, device)) {

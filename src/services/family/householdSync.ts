@@ -1,5 +1,6 @@
 import type {Roster} from '@kithbell/contract/roster';
 import {disableNetwork, enableNetwork} from 'firebase/firestore';
+import {createTurns} from '../core/createTurns';
 import {keepTrying} from '../core/keepTrying';
 import {keepListening} from '../core/listen';
 import {oneAtATime} from '../core/oneAtATime';
@@ -24,7 +25,7 @@ export function createHouseholdSync(
 ): HouseholdSync {
   const {lifetime, server} = core;
   const {backend, network} = core.ports;
-  let lastRequest: Promise<unknown> = Promise.resolve();
+  const inTurn = createTurns();
   let snapshots = 0;
 
   function revisionsAhead({family}: Roster): number {
@@ -48,9 +49,7 @@ export function createHouseholdSync(
 
   /** In turn, so that a slow "no family" cannot arrive after a join and read as a removal. */
   function apply(request: () => Promise<Roster | null>): Promise<void> {
-    const sending = lastRequest.then(() => send(request));
-    lastRequest = sending.catch(() => undefined);
-    return sending;
+    return inTurn(() => send(request));
   }
 
   const refresh = oneAtATime(async () => {

@@ -1,12 +1,12 @@
 import {isRefusal, Refusal} from '@kithbell/contract/errors';
 import type {Link, LinkMessage} from '@kithbell/contract/keys';
 import {createStore} from 'zustand/vanilla';
+import {untilDone} from '../core/keepTrying';
 import type {Watched} from '../core/types';
 import {createAttempt, type Attempt} from './attempt';
 import {beginComparison} from './comparison';
 import type {KeysContext} from './context';
 import type {FamilyKeys, LinkAttempt} from './types';
-import {untilDone} from './untilDone';
 import type {Upkeep} from './upkeep';
 
 export interface Linking extends Pick<

@@ -1,4 +1,5 @@
 import {isRefusal, Refusal} from '@kithbell/contract/errors';
+import {untilDone} from '../core/keepTrying';
 import type {Household} from '../family/types';
 import type {KeysContext} from './context';
 import {createGrants, type GrantsRead} from './grants';
@@ -10,7 +11,6 @@ import {
   type MadeKey,
 } from './keyring';
 import {gonePins, isAdminPhone, isBehind, isNewKeyDue} from './trust';
-import {untilDone} from './untilDone';
 
 export interface Upkeep {
   /** Takes in what other phones sent, makes a key if one is due, and passes changes on. */

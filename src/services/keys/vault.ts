@@ -1,6 +1,7 @@
 import {Refusal} from '@kithbell/contract/errors';
 import type {KeyNotice} from '@kithbell/contract/keys';
 import {createStore} from 'zustand/vanilla';
+import {createTurns} from '../core/createTurns';
 import {isNumber, isString, nullOr, recordOf, shapeOf} from '../core/guards';
 import type {Core, Watched} from '../core/types';
 import {isKeyring, type Keyring} from './keyring';
@@ -60,7 +61,7 @@ function parseHeld(text: string | null): Held | undefined {
 
 export function createVault({ports: {secrets}, now}: Core): Vault {
   const state = createStore<{held: Held | null}>(() => ({held: null}));
-  let queue: Promise<unknown> = Promise.resolve();
+  const inTurn = createTurns();
 
   async function load(): Promise<Held> {
     const text = await secrets.get(SECRET_NAME).catch(() => {
@@ -96,11 +97,7 @@ export function createVault({ports: {secrets}, now}: Core): Vault {
     return held;
   }
 
-  const update: Vault['update'] = change => {
-    const result = queue.then(() => apply(change));
-    queue = result.catch(() => undefined);
-    return result;
-  };
+  const update: Vault['update'] = change => inTurn(() => apply(change));
 
   return {
     state,

@@ -1,15 +1,11 @@
 import {Refusal} from '@kithbell/contract/errors';
 import type {Member} from '@kithbell/contract/family';
-import {
-  editRefusal,
-  LIST_LIMITS,
-  MAX_LABEL_LENGTH,
-  MAX_SUBJECT_LENGTH,
-} from '@kithbell/contract/lists';
+import {editRefusal} from '@kithbell/contract/lists';
 import {isEmergency} from '../../domain/emergency';
 import type {Subject} from '../../domain/types';
 import type {Household} from '../family/types';
 import type {Needs} from '../Services';
+import {requireAnotherTrusted, requireRoom} from './editChecks';
 import {inSameRow} from './entryTable';
 import type {ListSync} from './listSync';
 import type {Replica} from './replica';
@@ -84,32 +80,6 @@ export function createListEdits(
         label === entry.label,
     );
 
-  function requireRoom({list, owner, subject, label}: ListEntry): void {
-    if (!household().members.some(({id}) => appliesTo({owner}, id))) {
-      throw new Refusal('notFound');
-    }
-    if (
-      subject.value.length > MAX_SUBJECT_LENGTH ||
-      [...label].length > MAX_LABEL_LENGTH
-    ) {
-      throw new Refusal('tooLarge');
-    }
-    const automaticCount = list === 'blocked' ? replica.automatic.size : 0;
-    if (replica.rows(list).size - automaticCount >= LIST_LIMITS[list]) {
-      throw new Refusal('listFull');
-    }
-  }
-
-  function requireAnotherTrusted({id, owner}: ListEntry): void {
-    const isChild = household().members.some(
-      member => member.id === owner && member.mode === 'kid',
-    );
-    const numbers = [...replica.rows('trusted').values()];
-    if (isChild && !numbers.some(row => row.owner === owner && row.id !== id)) {
-      throw new Refusal('kidNeedsTrustedNumber');
-    }
-  }
-
   async function change(add: ListEntry[], remove: ListEntry[]): Promise<void> {
     const refusal = [...add, ...remove]
       .map(entry => editRefusal(me(), entry))
@@ -118,7 +88,7 @@ export function createListEdits(
       throw new Refusal(refusal);
     }
     const additions = add.filter(entry => !isHeld(entry));
-    additions.forEach(requireRoom);
+    additions.forEach(entry => requireRoom(household(), replica, entry));
     remove.forEach(replica.withdraw);
     additions.forEach(replica.put);
 
@@ -172,7 +142,7 @@ export function createListEdits(
         throw new Refusal('notFound');
       }
       if (entry.list === 'trusted' && !editRefusal(me(), entry)) {
-        requireAnotherTrusted(entry);
+        requireAnotherTrusted(household(), replica, entry);
       }
       const removed = rowOf(entry);
       const marks =

@@ -10,7 +10,7 @@ import type {Sender} from '../../domain/senders';
 import type {CheckEvent, CheckResult, Subject} from '../../domain/types';
 import {communitySaysScam, worstFirst} from '../../domain/verdicts';
 import type {Needs} from '../Services';
-import {nextTick} from '../session/nextTick';
+import {nextTick} from '../core/nextTick';
 import type {Checker} from './checker';
 import {noticeFor} from './notices';
 
@@ -130,9 +130,10 @@ export function createOutcomes(
       };
     },
     recordAfterAnswer(outcome) {
-      const recorded = Promise.all([lastRecorded, nextTick(core)]).then(() =>
-        record(outcome),
-      );
+      const recorded = Promise.all([
+        lastRecorded,
+        nextTick(core.ports.clock),
+      ]).then(() => record(outcome));
       lastRecorded = recorded.catch(() => undefined);
       lifetime.run(() => recorded);
     },

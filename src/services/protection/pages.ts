@@ -7,7 +7,7 @@ import {hostLink, linkAt, type Link} from '../../domain/links';
 import {domainSubject} from '../../domain/subjects';
 import type {StoppedPage} from '../../ports/Screening';
 import {webFilterLock} from '../coverage/channels';
-import {nextTick} from '../session/nextTick';
+import {nextTick} from '../core/nextTick';
 import type {Outcome} from './outcomes';
 import type {Path} from './path';
 
@@ -98,7 +98,7 @@ export function createPages(path: Path): Pages {
         return 'allow';
       }
       core.lifetime.run(async () => {
-        await nextTick(core);
+        await nextTick(core.ports.clock);
         await recordOnce(link, outcome);
       });
       return 'block';

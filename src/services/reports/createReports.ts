@@ -2,7 +2,6 @@ import {Refusal} from '@kithbell/contract/errors';
 import {SECOND} from '@kithbell/contract/time';
 import {
   REPORT_LABELS,
-  SUBJECT_KINDS,
   type Instant,
   type ReportLabel,
 } from '@kithbell/contract/vocabulary';
@@ -10,8 +9,9 @@ import {createStore} from 'zustand/vanilla';
 import {isEmergency} from '../../domain/emergency';
 import {isSharedHost} from '../../domain/sharedHosts';
 import type {Subject} from '../../domain/types';
-import {isNumber, isString, nullOr, oneOf, shapeOf} from '../core/guards';
+import {isNumber, nullOr, oneOf, shapeOf} from '../core/guards';
 import {createOutbox} from '../core/outbox';
+import {isSubject} from '../lists/subjectGuard';
 import type {Needs} from '../Services';
 import {
   hasExpired,
@@ -33,7 +33,7 @@ interface Vote {
 }
 
 const isVote = shapeOf<Vote>({
-  subject: shapeOf<Subject>({kind: oneOf(SUBJECT_KINDS), value: isString}),
+  subject: isSubject,
   label: nullOr(oneOf(REPORT_LABELS)),
   at: isNumber,
 });
