@@ -54,7 +54,8 @@ async function show(notice: Notice, categoryName: string): Promise<void> {
 
 function targetOf(notification: Notification | undefined): NoticeTarget | null {
   const {screen, id} = notification?.data ?? {};
-  return (screen === 'event' || screen === 'alert') && typeof id === 'string'
+  return (screen === 'event' || screen === 'alert' || screen === 'plan') &&
+    typeof id === 'string'
     ? {screen, id}
     : null;
 }

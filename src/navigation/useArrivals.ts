@@ -37,8 +37,10 @@ export function useArrivals(
     setNotice(null);
     if (notice.screen === 'event') {
       navigation.navigate('EventDetail', {eventId: notice.id});
-    } else {
+    } else if (notice.screen === 'alert') {
       navigation.navigate('AlertDetail', {alertId: notice.id});
+    } else {
+      navigation.navigate('Plan');
     }
   }, [notice, inFamily, navigation]);
 

@@ -3,11 +3,14 @@ export type NoticeCategory =
   | 'warnings'
   | 'blockedCalls'
   | 'familyAlerts'
-  /** A relative's protection has stopped. */
+  /** A relative's protection has stopped, or Premium has ended. */
   | 'familyHealth';
 
-export type NoticeTarget =
-  {screen: 'event'; id: string} | {screen: 'alert'; id: string};
+export type NoticeTarget = {
+  screen: 'event' | 'alert' | 'plan';
+  /** Of the event, the alert or the family. */
+  id: string;
+};
 
 export interface Notice {
   /** Showing the same id again replaces the notification. */

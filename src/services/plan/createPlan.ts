@@ -17,8 +17,8 @@ const isSubscription = shapeOf<Subscription>({
   renewsAt: nullOr(isNumber),
 });
 
-export function createPlan(needs: Needs<'family'>): Plan {
-  const {core, family} = needs;
+export function createPlan(needs: Needs<'family' | 'settings'>): Plan {
+  const {core, family, settings} = needs;
   const {data, lifetime, ports} = core;
   const receipts = createReceipts(core);
   const state = createStore(() => ({
@@ -33,6 +33,19 @@ export function createPlan(needs: Needs<'family'>): Plan {
     });
   }
 
+  /** The web filter stops with the plan, perhaps while nobody has the app open. */
+  async function announceLapse(familyId: string): Promise<void> {
+    if (family.state.getState().household?.me.mode !== 'kid') {
+      await settings.notify({
+        id: 'lapse',
+        category: 'familyHealth',
+        title: core.i18n.t('plan.lapsed.title'),
+        body: core.i18n.t('home.lapsed'),
+        target: {screen: 'plan', id: familyId},
+      });
+    }
+  }
+
   function listen(familyId: string): () => void {
     const db = ports.backend.firestore();
     const subscriptions = doc(db, familyPaths.subscription(familyId)).parent;
@@ -42,7 +55,11 @@ export function createPlan(needs: Needs<'family'>): Plan {
         {includeMetadataChanges: true},
         stored => {
           if (!stored.metadata.fromCache) {
+            const {status} = state.getState().subscription;
             show(stored.docs[0]?.data() as Subscription | undefined);
+            if (status === 'active' && state.getState().lapsed) {
+              lifetime.run(() => announceLapse(familyId));
+            }
             lifetime.run(() =>
               data.write({[KEY]: state.getState().subscription}),
             );
