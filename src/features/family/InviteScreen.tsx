@@ -105,6 +105,7 @@ function NoRoomNotice(): ReactElement | null {
   const {t} = useTranslation();
   const {family, devices} = useHousehold();
   const {offer} = useUpgrade();
+  const {onSale} = useServices().plan;
   if (devices.length < family.deviceLimit) {
     return null;
   }
@@ -113,7 +114,10 @@ function NoRoomNotice(): ReactElement | null {
       tone="warning"
       icon="lock"
       message={t('errors.deviceLimit')}
-      action={{label: t('plan.upgrade'), onPress: () => offer('moreDevices')}}
+      action={{
+        label: t(onSale ? 'plan.upgrade' : 'plan.about'),
+        onPress: () => offer('moreDevices'),
+      }}
     />
   ) : (
     <Notice tone="warning" message={t('errors.familyFull')} />

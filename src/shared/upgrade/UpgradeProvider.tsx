@@ -10,6 +10,7 @@ import {PLAN_LIMITS, type PremiumFeature} from '@kithbell/contract/plans';
 import {useTranslation} from 'react-i18next';
 import {Sheet, Text} from '../components';
 import {useProvided} from '../hooks/useProvided';
+import {useServices} from '../hooks/useServices';
 import {Checkout} from './Checkout';
 import {PremiumFeatures} from './PremiumFeatures';
 
@@ -64,6 +65,7 @@ export function UpgradeProvider({
   children: ReactNode;
 }): ReactElement {
   const {t} = useTranslation();
+  const {onSale} = useServices().plan;
   const [offer, setOffer] = useState<Offer | null>(null);
   const upgrade = useMemo(() => createUpgrade(setOffer), []);
   const finish = (upgraded: boolean): void => {
@@ -82,6 +84,7 @@ export function UpgradeProvider({
             {t(`plan.feature.${offer.feature}.locked`, {
               devices: PLAN_LIMITS.free.devices,
             })}
+            {onSale && ` ${t(`plan.feature.${offer.feature}.unlock`)}`}
           </Text>
           <PremiumFeatures />
           <Checkout inviteCode={offer.inviteCode} onFinished={finish} />
