@@ -1,14 +1,13 @@
 import type {ReactElement} from 'react';
-import {whyMustStay} from '@kithbell/contract/roster';
 import {LANGUAGES, type Language} from '@kithbell/contract/vocabulary';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {useAppNavigation} from '../../navigation/routes';
 import {Pills, Row, RowGroup, Screen, Section} from '../../shared/components';
 import {AdultsOnly} from '../../shared/family/AdultsOnly';
-import {LeaveFamilyRow} from '../../shared/family/LeaveFamilyRow';
-import {useAction, useHousehold, useNow, useServices} from '../../shared/hooks';
+import {useAction, useServices} from '../../shared/hooks';
 import {DeletionRow} from './DeletionRow';
+import {KidWayOut} from './KidWayOut';
 import {NotificationChoices} from './NotificationChoices';
 import {OwnNumberRow} from './OwnNumberRow';
 import {describeRegion} from './regions';
@@ -18,10 +17,8 @@ export function SettingsScreen(): ReactElement {
   const {t} = useTranslation();
   const {session, settings} = useServices();
   const {navigate} = useAppNavigation();
-  const household = useHousehold();
   const {language, region} = useStore(settings.state);
-  const {account, signInLost} = useStore(session.state);
-  const mayLeave = !whyMustStay(household, household.me, useNow());
+  const {account} = useStore(session.state);
   const setLanguage = useAction((chosen: Language) =>
     settings.update({language: chosen}),
   );
@@ -62,9 +59,7 @@ export function SettingsScreen(): ReactElement {
           <DeletionRow />
         </RowGroup>
       </AdultsOnly>
-      {/* A child whom no adult can reach any more needs a way out. */}
-      {household.isKid && mayLeave && <LeaveFamilyRow />}
-      {household.isKid && signInLost && <SignOutRow />}
+      <KidWayOut />
     </Screen>
   );
 }

@@ -3,21 +3,24 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {useAppNavigation} from '../../navigation/routes';
 import {Row} from '../components';
-import {useServices} from '../hooks';
+import {useHousehold, useServices} from '../hooks';
 
 /** With no email to sign in with, the way back is to sign out and join with a new code. */
 export function SignInLostRow(): ReactElement | null {
   const {t} = useTranslation();
   const {navigate} = useAppNavigation();
   const {account, signInLost} = useStore(useServices().session.state);
-  const words = account?.email ? 'signInLost' : 'cutOff';
+  const noEmail = useHousehold().isAdmin
+    ? 'home.cutOff.admin'
+    : 'home.cutOff.line';
+  const email = account?.email;
   return signInLost ? (
     <Row
       icon="key"
       tone="danger"
-      title={t(`home.${words}.title`)}
-      subtitle={t(`home.${words}.line`)}
-      onPress={() => navigate(account?.email ? 'SignIn' : 'Settings')}
+      title={t(email ? 'home.signInLost.title' : 'home.cutOff.title')}
+      subtitle={t(email ? 'home.signInLost.line' : noEmail)}
+      onPress={() => navigate(email ? 'SignIn' : 'Settings')}
     />
   ) : null;
 }
