@@ -20,7 +20,7 @@ export function ClaimAdminNotice(): ReactElement | null {
       await family.claimAdmin();
     }
   });
-  return vacant ? (
+  return vacant && household.me.vouched ? (
     <Notice
       tone="warning"
       title={t('family.claim.title')}

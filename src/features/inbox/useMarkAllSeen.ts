@@ -5,7 +5,7 @@ import type {Action} from '../../shared/hooks/useAction';
 
 /**
  * Seen holds for the whole family, so only the admin can do this, and it leaves
- * out whatever a relative is waiting to have answered.
+ * out emergency calls and whatever a relative is waiting to have answered.
  */
 export function useMarkAllSeen(): Action<[]> & {count: number} {
   const inbox = useServices().alerts;
@@ -15,6 +15,7 @@ export function useMarkAllSeen(): Action<[]> & {count: number} {
       isAdmin &&
       alert.state === 'new' &&
       alert.memberId !== me.id &&
+      alert.kind !== 'emergencyCall' &&
       !asksForAnswer(alert),
   );
   const action = useAction(async () => {

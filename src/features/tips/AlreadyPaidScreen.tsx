@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {otherAdults} from '@kithbell/contract/roster';
 import {useTranslation} from 'react-i18next';
 import {
   ActionButton,
@@ -22,7 +21,7 @@ const STEPS = [
 
 export function AlreadyPaidScreen(): ReactElement {
   const {t} = useTranslation();
-  const household = useHousehold();
+  const {me} = useHousehold();
   return (
     <Screen title={t('tips.paid.title')}>
       <Notice
@@ -30,7 +29,7 @@ export function AlreadyPaidScreen(): ReactElement {
         title={t('tips.paid.calm')}
         message={t('tips.paid.intro')}
       />
-      {otherAdults(household, household.me.id).length > 0 && <TellFamily />}
+      {me.trustedRecipientIds.length > 0 && <TellFamily />}
       {STEPS.map(([step, icon]) => (
         <Card key={step}>
           <CardHeading icon={icon}>

@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {otherAdults} from '@kithbell/contract/roster';
 import {useTranslation} from 'react-i18next';
 import type {CheckEvent} from '../../domain/types';
 import {ActionButton} from '../components';
@@ -10,7 +9,7 @@ import {shareMessage} from './shareMessage';
 export function ShareToFamily({event}: {event: CheckEvent}): ReactElement {
   const {t} = useTranslation();
   const {alerts, core} = useServices();
-  const household = useHousehold();
+  const {me} = useHousehold();
   const region = useRegion();
   const [alertId, setAlertId] = useState<string | null>(null);
   const openShareSheet = (): Promise<void> =>
@@ -29,7 +28,7 @@ export function ShareToFamily({event}: {event: CheckEvent}): ReactElement {
       </ReplyNotice>
     );
   }
-  const someoneCanAnswer = otherAdults(household, household.me.id).length > 0;
+  const someoneCanAnswer = me.trustedRecipientIds.length > 0;
   return (
     <ActionButton
       variant="tinted"
