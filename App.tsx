@@ -12,7 +12,7 @@ import {ServicesContext} from './src/shared/hooks/useServices';
 import {WipeReasonContext} from './src/shared/hooks/useWipeReason';
 import {createI18n} from './src/shared/i18n/createI18n';
 import {languageOf} from './src/shared/i18n/locale';
-import {TextScaleContext} from './src/shared/theme';
+import {DarkModeContext, TextScaleContext} from './src/shared/theme';
 import {UpgradeProvider} from './src/shared/upgrade/UpgradeProvider';
 
 interface Props {
@@ -29,16 +29,18 @@ export function App({runtime, textScale = 1}: Props): ReactElement {
     [runtime],
   );
   return (
-    <CrashBoundary i18n={phoneI18n}>
-      <I18nextProvider i18n={phoneI18n}>
-        <TextScaleContext value={textScale}>
-          <SafeAreaProvider>
-            <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-            <RunningApp runtime={runtime} />
-          </SafeAreaProvider>
-        </TextScaleContext>
-      </I18nextProvider>
-    </CrashBoundary>
+    <DarkModeContext value={dark}>
+      <CrashBoundary i18n={phoneI18n}>
+        <I18nextProvider i18n={phoneI18n}>
+          <TextScaleContext value={textScale}>
+            <SafeAreaProvider>
+              <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+              <RunningApp runtime={runtime} />
+            </SafeAreaProvider>
+          </TextScaleContext>
+        </I18nextProvider>
+      </CrashBoundary>
+    </DarkModeContext>
   );
 }
 

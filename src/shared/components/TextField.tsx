@@ -9,6 +9,7 @@ import {
   TOUCH_TARGET,
   useColors,
   useFontSize,
+  useLargeText,
 } from '../theme';
 import type {IconName} from './glyphs';
 import {Icon} from './Icon';
@@ -41,6 +42,7 @@ export function TextField({
   const styles = useStyles();
   const colors = useColors();
   const {fontSize} = useFontSize('body');
+  const largeText = useLargeText();
   const [focused, setFocused] = useState(false);
   useAnnouncement(error);
   return (
@@ -78,7 +80,7 @@ export function TextField({
           style={[
             styles.input,
             {fontSize},
-            input.multiline && styles.multiline,
+            input.multiline && [styles.multiline, largeText && styles.tall],
             style,
           ]}
         />
@@ -123,4 +125,5 @@ const useStyles = makeStyles(colors => ({
     outlineWidth: 0,
   },
   multiline: {minHeight: 120, maxHeight: 260, textAlignVertical: 'top'},
+  tall: {minHeight: 190},
 }));

@@ -2,4 +2,4 @@ export {makeStyles} from './makeStyles';
 export type {Palette, Tone} from './palettes';
 export * from './scales';
 export * from './textScale';
-export {useColors} from './useColors';
+export {DarkModeContext, useColors} from './useColors';
