@@ -30,8 +30,8 @@ export function AdultHome(): ReactElement {
         <StatusCard summary={summary} />
       </Appear>
       <Reminders />
-      <FamilyNeeds />
       <LatestAnswer />
+      <FamilyNeeds />
       <Appear order={1}>
         <Button
           icon="search"

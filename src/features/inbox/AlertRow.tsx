@@ -43,7 +43,7 @@ export function AlertRow({alert, time}: Props): ReactElement {
           <Text variant="tag">{describeResolution(t, alert, name)}</Text>
         )}
         {alert.note ? (
-          <Text variant="caption" color="body">
+          <Text variant="caption" color="body" numberOfLines={3}>
             {alert.answer
               ? alert.note
               : t('inbox.quote', {name, note: alert.note})}

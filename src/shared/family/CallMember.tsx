@@ -20,12 +20,14 @@ export function CallMember({memberId, variant}: Props): ReactElement {
   const {t} = useTranslation();
   const {core, lists} = useServices();
   const region = useRegion();
-  const name = useHousehold().nameOf(memberId);
+  const {members, nameOf} = useHousehold();
+  const name = nameOf(memberId);
   const number = useStore(lists.state, () => lists.numberOf(memberId));
   if (!number) {
+    const isKid = members.find(({id}) => id === memberId)?.mode === 'kid';
     return (
       <Point icon="phone" variant="caption">
-        {t('inbox.noNumber', {name})}
+        {`${t('inbox.noNumber', {name})} ${t(isKid ? 'inbox.addNumber.kid' : 'inbox.addNumber.adult')}`}
       </Point>
     );
   }
@@ -38,7 +40,9 @@ export function CallMember({memberId, variant}: Props): ReactElement {
         action={() => core.ports.handoff.dial(number)}
       />
       <Stack row wrap center gap="xs">
-        <Text variant="tag">{name}</Text>
+        <Text variant="tag" center>
+          {name}
+        </Text>
         <Text variant="caption">{formatNumber(number, region)}</Text>
       </Stack>
     </Stack>
