@@ -12,9 +12,14 @@ export interface Thresholds {
 
 export type LinearModel = Weights & Thresholds;
 
+/** Hashed n-grams, scaled so that their number alone is no evidence. */
+export interface GramGroup {
+  hashes: number[];
+  scale: number;
+}
+
 export interface Features {
-  /** Hashed n-grams. Each group is scaled, so length alone is no evidence. */
-  gramGroups: number[][];
+  gramGroups: GramGroup[];
   /** Hashed designed signals. */
   signals: number[];
 }
@@ -56,7 +61,7 @@ export function sumOf(weights: Weights, hashes: readonly number[]): number {
 
 export function marginOf(weights: Weights, features: Features): number {
   return features.gramGroups.reduce(
-    (sum, grams) => sum + sumOf(weights, grams) * gramScale(grams.length),
+    (sum, {hashes, scale}) => sum + sumOf(weights, hashes) * scale,
     sumOf(weights, features.signals),
   );
 }

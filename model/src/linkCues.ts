@@ -1,88 +1,121 @@
 import {hashOf, marginOf, type Weights} from './linear';
 import {brandsIn, luresIn, readLink, suffixKind} from './linkFeatures';
-import {partsOf} from './linkParts';
+import {partsOf, type LinkParts} from './linkParts';
+import {isNamedIn} from './naming';
 import {standingOf} from './standing';
 import type {Link} from './subjects';
-import type {Word} from './textFeatures';
+
+/** What a link adds to the wording around it, hashed. */
+export interface LinkCues {
+  /** The kind of link, which is paired with the wording's cues. */
+  cues: number[];
+  /** Details of the address, which count the same beside any wording. */
+  traits: number[];
+}
 
 const THROW_AWAY_MARGIN = 2;
 const ODD_MARGIN = -0.5;
+const MARGIN_STEPS = [-3, -1.5, 0, 1, 2];
 const TRACKING_CODE = /^(\w{1,2}\/)?(?=.*\d)\w{4,14}$/;
 
-export function linkCue(name: string): number {
+/** The link leads to a site that is neither well known nor named in the message. */
+export const ELSEWHERE = linkCue('elsewhere');
+export const NO_LINK: LinkCues = {cues: [], traits: []};
+
+function linkCue(name: string): number {
   return hashOf(`link ${name}`);
 }
 
-/** What each kind of link in a message adds to its wording, as hashed cues. A well-known site adds nothing. */
-export function linkCueSets(
+/** A well-known site adds nothing, and is left out. */
+export function readLinkCues(
   linkWeights: Weights,
   links: readonly Link[],
-  words: readonly Word[],
-): number[][] {
+  words: readonly {token: string}[],
+): LinkCues[] {
   const wording = words.map(word => word.token);
-  const kinds = links
-    .filter(link => standingOf(link) !== 'established')
-    .map(link => cuesOf(linkWeights, link, wording).join());
-  return [...new Set(kinds)].map(kind => kind.split(',').map(linkCue));
+  return links.flatMap(link => {
+    const standing = standingOf(link);
+    if (standing === 'established') {
+      return [];
+    }
+    if (standing !== 'unknown') {
+      return {cues: [ELSEWHERE, linkCue(standing)], traits: []};
+    }
+    const parts = partsOf(link);
+    const margin = marginOf(linkWeights, readLink(link).features);
+    if (isPlain(parts, margin) && isNamedIn(wording, parts.name)) {
+      return {cues: [linkCue('named')], traits: []};
+    }
+    return {
+      cues: [ELSEWHERE, ...kindsOf(parts, margin).map(linkCue)],
+      traits: traitsOf(parts, margin).map(linkCue),
+    };
+  });
 }
 
-function cuesOf(
-  linkWeights: Weights,
-  link: Link,
-  wording: readonly string[],
-): string[] {
-  const standing = standingOf(link);
-  if (standing !== 'unknown') {
-    return ['elsewhere', standing];
-  }
-  const {subdomain, name, suffix, path} = partsOf(link);
-  const kind = suffixKind(suffix);
-  const margin = marginOf(linkWeights, readLink(link).features);
-  const hasLure = luresIn(name).length > 0;
-  const posesAsOfficial =
-    brandsIn(name).some(brand => brand !== name) ||
-    (hasLure && name.includes('-'));
-  if (posesAsOfficial && margin > ODD_MARGIN) {
-    return ['elsewhere', 'throw-away', 'imitation'];
-  }
-  const isNamed = isNamedIn(wording, name);
-  const isThrowAway =
-    hasLure ||
-    brandsIn(subdomain).length > 0 ||
-    (kind !== 'country' && kind !== 'generic') ||
-    (!isNamed && margin > THROW_AWAY_MARGIN);
-  if (isThrowAway) {
-    return ['elsewhere', 'throw-away'];
-  }
-  if (isNamed) {
-    return ['named'];
-  }
-  return [
-    'elsewhere',
-    margin > ODD_MARGIN ? 'odd' : 'ordinary',
-    ...(TRACKING_CODE.test(path) ? ['coded'] : []),
-  ];
-}
-
-/** Whether a domain spells or abbreviates neighbouring words, as `chwy` does "Chewy". */
-function isNamedIn(wording: readonly string[], name: string): boolean {
-  const letters = name.replace(/-/g, '');
+function isImitation({name}: LinkParts, margin: number): boolean {
   return (
-    letters.length >= 3 &&
-    wording.some(
-      (word, at) =>
-        word[0] === letters[0] &&
-        abbreviates(
-          letters,
-          wording.slice(at, at + (letters.length > 4 ? 3 : 1)).join(''),
-        ),
-    )
+    margin > ODD_MARGIN &&
+    (brandsIn(name).some(brand => brand !== name) ||
+      (luresIn(name).length > 0 && name.includes('-')))
   );
 }
 
-function abbreviates(short: string, full: string): boolean {
-  let at = 0;
-  return short
-    .split('')
-    .every(letter => (at = full.indexOf(letter, at) + 1) > 0);
+function isDressedUp({subdomain, name}: LinkParts): boolean {
+  return luresIn(name).length > 0 || brandsIn(subdomain).length > 0;
+}
+
+function hasUsualSuffix({suffix}: LinkParts): boolean {
+  return ['country', 'generic'].includes(suffixKind(suffix));
+}
+
+/** Whether a business might call its own site this. Some do buy a cheap suffix. */
+function isPlain(parts: LinkParts, margin: number): boolean {
+  const {name, suffix} = parts;
+  const isModest =
+    suffixKind(suffix) === 'cheap' &&
+    brandsIn(name).length === 0 &&
+    !name.includes('-');
+  return (
+    (hasUsualSuffix(parts) || isModest) &&
+    !isDressedUp(parts) &&
+    !isImitation(parts, margin)
+  );
+}
+
+function kindsOf(parts: LinkParts, margin: number): string[] {
+  if (isImitation(parts, margin)) {
+    return ['throw-away', 'imitation'];
+  }
+  if (
+    isDressedUp(parts) ||
+    !hasUsualSuffix(parts) ||
+    margin > THROW_AWAY_MARGIN
+  ) {
+    return ['throw-away'];
+  }
+  return [
+    margin > ODD_MARGIN ? 'odd' : 'ordinary',
+    ...(TRACKING_CODE.test(parts.path) ? ['coded'] : []),
+  ];
+}
+
+function traitsOf(parts: LinkParts, margin: number): string[] {
+  const {subdomain, name, suffix, path} = parts;
+  const kind = suffixKind(suffix);
+  const traits = {
+    digit: /\d/.test(name),
+    hyphen: name.includes('-'),
+    lure: luresIn(name).length > 0,
+    script: path.includes('.php'),
+    'home page': path === '',
+    'stray brand': brandsIn(`${subdomain}/${path}`).length > 0,
+    [`short ${kind}`]: name.length <= 5,
+    [`subdomain ${kind}`]: subdomain !== '',
+  };
+  return [
+    `suffix ${kind}`,
+    ...MARGIN_STEPS.filter(step => margin > step).map(step => `above ${step}`),
+    ...Object.keys(traits).filter(trait => traits[trait]),
+  ];
 }

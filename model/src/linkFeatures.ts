@@ -1,6 +1,6 @@
 import {cheapSuffixes} from './lexicon/hosts';
 import {BRANDS, LURES} from './lexicon/linkWords';
-import {hashOf, HASH_SEED, mix, type Features} from './linear';
+import {gramScale, hashOf, HASH_SEED, mix, type Features} from './linear';
 import {ADDRESS_SUFFIX, partsOf, type LinkParts} from './linkParts';
 import type {Link} from './subjects';
 import {wordFinder} from './wordFinder';
@@ -63,7 +63,7 @@ export function readLink(link: Link): LinkReading {
         letterGrams(isLocalSite ? '' : name, HASH_SEED),
         letterGrams(subdomain, SUBDOMAIN_SEED),
         pathGrams(path),
-      ],
+      ].map(hashes => ({hashes, scale: gramScale(hashes.length)})),
       signals: signals.map(signal => hashOf(signal)),
     },
     hasWarningSign:

@@ -1,12 +1,12 @@
-import {gramScale, marginOf, sumOf, type Weights} from './linear';
-import {cueFeatures, GRAMS_PER_WORD, type Word} from './textFeatures';
+import {marginOf, sumOf, type Weights} from './linear';
+import {cueFeatures, wordScale, type Word} from './textFeatures';
 
 type Span = [from: number, to: number];
 
 const SHORT_PASSAGE = 28;
 const LONG_PASSAGE = 72;
 /** A long message gets many tries and a passage lacks context, so each counts for less. */
-const EXCERPT_DISCOUNT = 0.4;
+const EXCERPT_DISCOUNT = 0.6;
 
 /** Reads a long message in overlapping passages, so that filler can't hide a scam. */
 export function worstPassageMargin(
@@ -19,8 +19,7 @@ export function worstPassageMargin(
     words.map(word => (total += sumOf(weights, word.grams))),
   );
   const marginBetween = (from: number, to: number): number =>
-    ((totals[to] ?? 0) - (totals[from] ?? 0)) *
-      gramScale((to - from) * GRAMS_PER_WORD) +
+    ((totals[to] ?? 0) - (totals[from] ?? 0)) * wordScale(to - from) +
     marginOf(weights, cueFeatures(words.slice(from, to), linkCues));
 
   const trimmed = ([from, to]: Span): Span => {

@@ -1,6 +1,12 @@
-import {calibrate, marginOf, type LinearModel, type Weights} from './linear';
+import {
+  calibrate,
+  marginOf,
+  sumOf,
+  type LinearModel,
+  type Weights,
+} from './linear';
 import {readLink} from './linkFeatures';
-import {linkCueSets} from './linkCues';
+import {NO_LINK, readLinkCues} from './linkCues';
 import {isDisguised} from './plainLetters';
 import {isJudgedByName, standingOf} from './standing';
 import type {Link, ModelScorer, Text} from './subjects';
@@ -38,10 +44,18 @@ export function wordingMargin(
   message: Text,
 ): number {
   const words = readWords(message);
+  // A link sent with no words is judged by its own score.
+  const links = words.length > 0 ? message.links : [];
   // The wording is read alone and beside each link, so that adding a link can never excuse it.
-  const readings = [[], ...linkCueSets(linkModel, message.links, words)];
-  const margin = Math.max(
-    ...readings.map(cues => worstPassageMargin(textWeights, words, cues)),
-  );
+  const readings = [NO_LINK, ...readLinkCues(linkModel, links, words)];
+  // Links of one kind share a reading, however many there are.
+  const byKind = new Map<string, number>();
+  const margin = readings.reduce((worst, {cues, traits}) => {
+    const kind = cues.join();
+    const passage =
+      byKind.get(kind) ?? worstPassageMargin(textWeights, words, cues);
+    byKind.set(kind, passage);
+    return Math.max(worst, passage + sumOf(textWeights, traits));
+  }, -Infinity);
   return isDisguised(message.text) ? margin + DISGUISE_MARGIN : margin;
 }

@@ -1,12 +1,13 @@
 import {BAITS, CUES} from './lexicon/cues';
 import {entriesOf, lazy} from './lexicon/lists';
-import {hashOf, mix, type Features} from './linear';
+import {gramScale, hashOf, mix, type Features} from './linear';
+import {ELSEWHERE} from './linkCues';
 import type {Text} from './subjects';
 import {stemOf, tokensOf} from './tokens';
 
 export interface Word {
   token: string;
-  /** The word alone, and with the one before it. */
+  /** The word alone, with the one before it, and its first letters. */
   grams: number[];
   /** The hashed cues of the phrases that start here. */
   cues: number[];
@@ -17,7 +18,12 @@ interface PhraseTree {
   next?: Map<string, PhraseTree>;
 }
 
-export const GRAMS_PER_WORD = 2;
+/** Enough to link "verify", "verification" and "verifique", and many misspellings. */
+const PREFIX_LENGTH = 4;
+const PREFIX_SEED = hashOf('prefix');
+/** Most pairs of cues are seen only a few times, so each counts for less. */
+const PAIR_SHARE = 0.6;
+const LENGTH_STEPS = [4, 8, 14, 22, 32, 44];
 const BIAS = hashOf('bias');
 const BAIT_COUNTS = [1, 2, 3].map(count => hashOf(`at least ${count} baits`));
 
@@ -50,9 +56,16 @@ export function readWords(text: Text): Word[] {
   return tokens.map((token, at) => {
     const hash = hashOf(stems[at] ?? '');
     const grams = [hash, mix(mix(previous, 1), hash)];
+    if (token.length > PREFIX_LENGTH) {
+      grams.push(hashOf(token.slice(0, PREFIX_LENGTH), PREFIX_SEED));
+    }
     previous = hash;
     return {token, grams, cues: cuesAt(stems, at)};
   });
+}
+
+export function wordScale(wordCount: number): number {
+  return gramScale(2 * wordCount);
 }
 
 function cuesAt(stems: readonly string[], from: number): number[] {
@@ -67,7 +80,7 @@ function cuesAt(stems: readonly string[], from: number): number[] {
   return cues;
 }
 
-/** The cues of a passage and of the message's links, alone and in pairs. */
+/** A passage's length, and its cues and those of a link, alone and in pairs. */
 export function cueFeatures(
   words: readonly Word[],
   linkCues: readonly number[],
@@ -86,5 +99,13 @@ export function cueFeatures(
       }
     }
   }
-  return {signals: [BIAS, ...cues], gramGroups: [pairs]};
+  const length = LENGTH_STEPS.filter(step => words.length > step).length;
+  return {
+    signals: [
+      BIAS,
+      ...cues,
+      hashOf(`length ${length} ${found.has(ELSEWHERE)}`),
+    ],
+    gramGroups: [{hashes: pairs, scale: PAIR_SHARE * gramScale(pairs.length)}],
+  };
 }

@@ -11,6 +11,7 @@ const EMAIL = /\w@[\w-]+\./;
 const PIECES =
   /[$£€₹₱]\d[\d,.]*|\d[\d,.:/-]*\d[a-z]*[$£€]?|call(?=\d)|[a-z\d]+|[!?%]/g;
 const CURRENCY = /[$£€₹₱]|^(rs|inr|usd|gbp|eur|aud|php|aed|npr)\d*$|^p\d+$/;
+const PENCE_RATE = /^\d{2,3}p(p?m|pw)?$|^ppm\d+$/;
 const DIGIT_FOR_LETTER = /^(?=.{4,16}$)[a-z]*([01][a-z]+){1,3}$/;
 
 export function mentionsLink(text: string): boolean {
@@ -58,6 +59,9 @@ function kindOf(piece: string): string {
   }
   if (/^\d*x+\d+$/.test(piece)) {
     return '_masked';
+  }
+  if (PENCE_RATE.test(piece)) {
+    return '_rate';
   }
   if (DIGIT_FOR_LETTER.test(piece)) {
     return piece.replace(/0/g, 'o').replace(/1/g, 'i');

@@ -1,10 +1,4 @@
-import {
-  gramScale,
-  slotOf,
-  ZERO_LEVEL,
-  type Features,
-  type Weights,
-} from '../src/linear';
+import {slotOf, ZERO_LEVEL, type Features, type Weights} from '../src/linear';
 import {seededRandom, shuffled} from './random';
 
 export interface Example {
@@ -50,9 +44,9 @@ export function fit(
     for (const {features, isScam, importance} of order) {
       const groups = [
         {active: kept(features.signals), value: 1, pace: rate * signalRate},
-        ...features.gramGroups.map(grams => ({
-          active: kept(grams),
-          value: gramScale(grams.length),
+        ...features.gramGroups.map(({hashes, scale}) => ({
+          active: kept(hashes),
+          value: scale,
           pace: rate,
         })),
       ];

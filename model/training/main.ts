@@ -2,12 +2,13 @@ import {writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {program} from 'commander';
 import type {LinearModel} from '../src/linear';
-import {createScorer, scoreLink} from '../src/scorer';
-import type {ModelScorer, Text} from '../src/subjects';
+import {scoreLink} from '../src/scorer';
+import type {Link, ModelScorer, Text} from '../src/subjects';
 import {report} from './report';
-import {readLinks, readTexts} from './rows';
+import {readLinks, readTexts, type Row} from './rows';
 import {trainLinks} from './trainLinks';
 import {trainTexts} from './trainTexts';
+import {onePerLine, sharedLinkTexts, writtenTexts} from './written';
 
 function save(file: string, name: string, model: LinearModel): void {
   if (model.scam <= model.suspicious) {
@@ -31,22 +32,33 @@ function train(folder: string): void {
   const linkRows = readLinks(folder, 'train');
   const textRows = readTexts(folder, 'train');
   const links = trainLinks(linkRows);
-  const texts = trainTexts(textRows, links);
+  const texts = trainTexts(textRows, sharedLinkTexts(linkRows), links);
   save('weightsForLinks.ts', 'LINK_MODEL', links.model);
   save('weightsForTexts.ts', 'TEXT_MODEL', texts.model);
 
-  const scorer = createScorer(links.model, texts.model);
-  report('Links, source left out', linkRows, row =>
-    scoreLink(links.withoutSource(row), row.subject),
+  const devLinks = readLinks(folder, 'dev');
+  const unseenLink = (row: Row<Link>): number =>
+    scoreLink(links.withoutSource(row), row.subject);
+  const unseenText = (row: Row<Text>): number =>
+    worstPart(texts.withoutSource(row), row.subject);
+  report('Links, source left out', linkRows, unseenLink);
+  report('Dev links, source left out', devLinks, unseenLink);
+  report('Texts, source left out', textRows, unseenText);
+  report(
+    'Texts with a link, source left out',
+    textRows.filter(row => row.subject.links.length > 0),
+    unseenText,
   );
-  report('Texts, source left out', textRows, row =>
-    worstPart(texts.withoutSource(row), row.subject),
+  report('Dev texts, source left out', readTexts(folder, 'dev'), unseenText);
+  report(
+    'Written texts, fold left out',
+    onePerLine(writtenTexts()),
+    unseenText,
   );
-  report('Links, dev file', readLinks(folder, 'dev'), row =>
-    scorer.score(row.subject),
-  );
-  report('Texts, dev file', readTexts(folder, 'dev'), row =>
-    worstPart(scorer, row.subject),
+  report(
+    'Written texts beside dev links, fold left out',
+    sharedLinkTexts(devLinks),
+    unseenText,
   );
 }
 

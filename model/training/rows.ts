@@ -10,6 +10,9 @@ export interface Row<Subject> {
   source: string;
   /** The kind of scam, where the source gives one. */
   type?: string;
+  /** For a written text: the line it was made from, and its share of that line's weight. */
+  line?: string;
+  share?: number;
 }
 
 export type Split = 'train' | 'dev';

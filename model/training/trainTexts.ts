@@ -1,66 +1,64 @@
-import type {LinearModel} from '../src/linear';
+import {hashOf, slotOf, type LinearModel} from '../src/linear';
 import {createScorer, wordingMargin} from '../src/scorer';
 import type {ModelScorer, Text} from '../src/subjects';
-import {CHAT_SOURCE, fitTexts, textExample} from './fitTexts';
-import {leavingOut, thresholdFor} from './heldOut';
+import {fitTexts} from './fitTexts';
+import {leavingOut} from './heldOut';
 import type {Row} from './rows';
+import {textExamples} from './textExamples';
+import {textThresholds} from './textThresholds';
 import type {TrainedLinks} from './trainLinks';
-import {writtenTexts} from './written';
+import {onePerLine, writtenTexts} from './written';
 
 export interface TrainedTexts {
   model: LinearModel;
-  /** A scorer that never saw the row's source. */
+  /** A scorer that never saw the row's source or, for a written row, its line. */
   withoutSource(row: Row<Text>): ModelScorer;
 }
 
-const NOT_SERVICE_SOURCES = [CHAT_SOURCE, 'chua-ads'];
-/** False alarms allowed on sources that the model has not seen. The stricter decides. */
-const FLAGGED_SHARE = {all: 0.01, service: 0.015};
-const ALERTED_SHARE = 0.001;
+const WRITTEN_FOLDS = 4;
 
 /** Sources from one publisher, such as `chua-ads` and `chua-gov`, are left out together. */
-function publisherOf(row: Row<Text>): string {
-  return row.source.replace(/-.*/, '');
+function groupOf({source, line}: Row<Text>): string {
+  return line === undefined
+    ? source.replace(/-.*/, '')
+    : `${source} ${slotOf(hashOf(line) >>> 8, WRITTEN_FOLDS)}`;
 }
 
 export function trainTexts(
   rows: readonly Row<Text>[],
+  sharedLinks: readonly Row<Text>[],
   links: TrainedLinks,
 ): TrainedTexts {
   // Some texts carry links from the link data, which the full model knows too well.
   const linkModelFor = ({links: [first]}: Text): LinearModel =>
     first ? links.withoutDomain(first) : links.model;
 
-  const examples = [...rows, ...writtenTexts()].map(row => ({
-    ...row,
-    ...textExample(row, linkModelFor(row.subject)),
-  }));
-  const without = leavingOut(examples, publisherOf, fitTexts);
-
-  const unseenMargin = (row: Row<Text>): number =>
-    wordingMargin(
-      linkModelFor(row.subject),
-      without(publisherOf(row)),
-      row.subject,
-    );
-  const genuine = rows.filter(row => !row.isScam);
-  const all = genuine.map(unseenMargin);
-  const service = genuine
-    .filter(row => !NOT_SERVICE_SOURCES.includes(row.source))
-    .map(unseenMargin);
-  const thresholds = {
-    suspicious: Math.max(
-      thresholdFor(all, FLAGGED_SHARE.all),
-      thresholdFor(service, FLAGGED_SHARE.service),
-    ),
-    scam: thresholdFor(all, ALERTED_SHARE),
-  };
+  const written = writtenTexts();
+  const examples = [...rows, ...written, ...sharedLinks].flatMap(row =>
+    textExamples(row, linkModelFor(row.subject)).map(example => ({
+      ...example,
+      group: groupOf(row),
+    })),
+  );
+  const without = leavingOut(examples, ({group}) => group, fitTexts);
+  const thresholds = textThresholds(
+    [...rows, ...onePerLine(written)]
+      .filter(row => !row.isScam)
+      .map(row => ({
+        source: row.source,
+        margin: wordingMargin(
+          linkModelFor(row.subject),
+          without(groupOf(row)),
+          row.subject,
+        ),
+      })),
+  );
   return {
     model: {...thresholds, ...fitTexts(examples)},
     withoutSource: row =>
       createScorer(linkModelFor(row.subject), {
         ...thresholds,
-        ...without(publisherOf(row)),
+        ...without(groupOf(row)),
       }),
   };
 }

@@ -11,7 +11,7 @@ const SETTINGS = {
 };
 const featuresOf = (word: string) => ({
   signals: [hashOf('bias')],
-  gramGroups: [[hashOf(word)]],
+  gramGroups: [{hashes: [hashOf(word)], scale: 1}],
 });
 const EXAMPLES = [
   {features: featuresOf('prize'), isScam: true, importance: 1},

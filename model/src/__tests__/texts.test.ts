@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {findLinks} from '../../training/findLinks';
+import {isNamedIn} from '../naming';
 import {plainLetters} from '../plainLetters';
 import {tokensOf} from '../tokens';
 import {scoreText} from './subjects';
@@ -58,6 +59,62 @@ test('a brand’s notice is worse when its link leads elsewhere', () => {
   expect(
     scoreText(`${notice} https://paypal-review.example/activity`),
   ).toBeGreaterThanOrEqual(0.5);
+});
+
+test.each([
+  [
+    'Your protection plan renewed for $419.99. If you did not authorize this, call 1-888-555-0140 immediately for a refund.',
+    'Your protection plan renewed for $41.99. Thanks for staying with us. Your receipt is in the app.',
+  ],
+  [
+    'Norma, something is waiting for you: https://x7qk2.example/Lp81xTq',
+    'Norma, your table is waiting for you at the Fig Tree: https://figtree.example/Lp81xTq',
+  ],
+  [
+    'Your bank profile is restricted. Complete the form to restore it: https://bit.ly/made-up-1',
+    'Birch Surgery: please complete the form before your appointment: https://bit.ly/made-up-1',
+  ],
+])('tells %j from its genuine twin', (scam, genuine) => {
+  expect(scoreText(scam)).toBeGreaterThanOrEqual(0.5);
+  expect(scoreText(genuine)).toBeLessThan(0.5);
+});
+
+test.each(['', 'This is the bike I told you about', 'Look what I found'])(
+  'passes an unfamiliar but ordinary site shared with %j',
+  words => {
+    for (const address of [
+      'shop.green-cycles.example/item.php?id=41',
+      'radio24.example',
+      'townnews.example/2026/05/bridge-reopens',
+    ]) {
+      expect(scoreText(`${words} https://${address}`)).toBeLessThan(0.5);
+    }
+  },
+);
+
+test('adding a link never lowers a score', () => {
+  fc.assert(
+    fc.property(
+      fc.constantFrom(...SCAMS, ...GENUINE),
+      fc.stringMatching(/^[a-z][a-z0-9]{2,12}\.(com|top|de)\/[a-z0-9]{0,8}$/),
+      (text, address) => {
+        expect(scoreText(`${text} https://${address}`)).toBeGreaterThanOrEqual(
+          scoreText(text),
+        );
+      },
+    ),
+    SEEDED,
+  );
+});
+
+test.each([
+  ['harborbank', true],
+  ['hrbr', true],
+  ['harborhome', true],
+  ['harboraccountcentre', false],
+  ['lakeside', false],
+])('whether "Harbor Bank" names %s is %s', (name, isNamed) => {
+  expect(isNamedIn(['from', 'harbor', 'bank'], name)).toBe(isNamed);
 });
 
 test('disguised letters read as plain ones and never lower a score', () => {

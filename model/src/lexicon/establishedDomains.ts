@@ -66,4 +66,11 @@ export const establishedDomains = lazySet(`
   booking.com expedia.com aa.com delta.com united.com southwest.com ba.com
   ticketmaster.com opentable.com e-zpassny.com ezpassnj.com sunpass.com
   bayareafastrak.org id.me canada.ca gc.ca nhs.uk nhs.net bbc.co.uk bbc.com
+  apple-livephotoskit.com safebrowsing.apple microsoftazuread-sso.com s-microsoft.com
+  amazonpay.com amazonmusic.com amazonbusiness.com assoc-amazon.com loginwithamazon.com
+  paypal-communication.com paypal-prepaid.com ebayinc.com whatsappbrand.com steam-chat.com
+  tiktokv.us tiktokcdn-eu.com 3gppnetwork.org f-secure.com uniswap.org allegrolokalnie.pl
+  rakuten-sec.co.jp transaccionesbancolombia.com crypto.com life360.com ezpassmd.com
+  ezpassva.com thetollroads.com illinoistollway.com tollsbymailny.com paturnpike.com
+  w-mt.co t-mo.co thd.co bby.me abnb.me drd.sh inst.cr swa.is fkrt.it
 `);
