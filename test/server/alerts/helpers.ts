@@ -1,14 +1,9 @@
 import {alertsPath, type Alert} from '@kithbell/contract/alerts';
-import {householdOf} from '../../../dev/familySteps';
 import type {CheckEvent, Subject} from '../../../src/domain/types';
 import {eventually} from '../../support/eventually';
 import type {TestPhone} from '../../support/phone';
 import type {TestServer} from '../../support/server';
-
-export const memberId = (phone: TestPhone) => householdOf(phone.services).me.id;
-
-export const familyId = (phone: TestPhone) =>
-  householdOf(phone.services).family.id;
+import {familyIdOf} from '../membership/phones';
 
 export const inbox = (phone: TestPhone) =>
   phone.services.alerts.state.getState();
@@ -65,7 +60,9 @@ export const raiseScam = (phone: TestPhone, index: number) =>
   phone.services.alerts.raise('scam', scamCall(fictionalNumber(index)));
 
 export async function storedAlerts(server: TestServer, phone: TestPhone) {
-  const {docs} = await server.db.collection(alertsPath(familyId(phone))).get();
+  const {docs} = await server.db
+    .collection(alertsPath(familyIdOf(phone)))
+    .get();
   return docs.map(document => document.data() as Alert);
 }
 

@@ -4,11 +4,11 @@ import {dumpFirestore} from '../../support/dumpFirestore';
 import {eventually} from '../../support/eventually';
 import {startFamily} from '../../support/family';
 import {startServer, type TestServer} from '../../support/server';
+import {memberIdOf} from '../membership/phones';
 import {
   familyNotices,
   fictionalNumber,
   inbox,
-  memberId,
   raiseScam,
   scamCall,
   seeAlert,
@@ -28,7 +28,7 @@ describe('the Family Inbox', () => {
     const sender = fictionalNumber(43);
 
     await seeAlert(ana, id, {
-      memberId: memberId(dad),
+      memberId: memberIdOf(dad),
       state: 'new',
       details: {sender, target: sender, action: 'blocked'},
     });
@@ -43,7 +43,7 @@ describe('the Family Inbox', () => {
     for (const phone of [ana, dad, ben]) {
       await seeAlert(phone, id, {
         state: 'resolved',
-        resolvedBy: memberId(ana),
+        resolvedBy: memberIdOf(ana),
         note: 'Called Dad',
       });
     }

@@ -7,7 +7,8 @@ import {startFamily} from '../../support/family';
 import type {TestPhone} from '../../support/phone';
 import {startServer, type TestServer} from '../../support/server';
 import {addSecondPhone} from '../lists/helpers';
-import {familyNotices, inbox, memberId, raiseScam, seeAlert} from './helpers';
+import {memberIdOf} from '../membership/phones';
+import {familyNotices, inbox, raiseScam, seeAlert} from './helpers';
 
 let server: TestServer;
 beforeEach(async () => {
@@ -61,7 +62,7 @@ describe('notifying recipients', () => {
     const [ana, dad] = await startFamily(server, ['Ana', 'Dad']);
     const token = await eventually(() => {
       const {pushToken} = householdOf(dad.services).devices.find(
-        device => device.memberId === memberId(ana),
+        device => device.memberId === memberIdOf(ana),
       )!;
       expect(pushToken).not.toBe('');
       return pushToken;

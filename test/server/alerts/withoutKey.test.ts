@@ -6,12 +6,11 @@ import {eventually} from '../../support/eventually';
 import {startFamily} from '../../support/family';
 import {startPhone} from '../../support/phone';
 import {startServer, type TestServer} from '../../support/server';
+import {familyIdOf, memberIdOf} from '../membership/phones';
 import {
-  familyId,
   familyNotices,
   fictionalNumber,
   inbox,
-  memberId,
   raiseScam,
   scamCall,
   seeAlert,
@@ -32,14 +31,14 @@ describe('alerts and the family key', () => {
       displayName: 'Dad',
       ownNumber: null,
     });
-    await ana.services.family.setTrustedRecipients(memberId(ana), [
-      memberId(dad),
+    await ana.services.family.setTrustedRecipients(memberIdOf(ana), [
+      memberIdOf(dad),
     ]);
 
     const his = await raiseScam(dad, 1);
     const hers = await raiseScam(ana, 2);
     await seeAlert(ana, his, {
-      memberId: memberId(dad),
+      memberId: memberIdOf(dad),
       channel: 'call',
       verdict: 'scam',
       details: null,
@@ -102,7 +101,7 @@ describe('alerts and the family key', () => {
     await eve.settled();
     eve.setAirplaneMode(true);
 
-    await ana.services.family.removeMember(memberId(eve));
+    await ana.services.family.removeMember(memberIdOf(eve));
     const after = await raiseScam(dad, 2);
     await seeAlert(ana, after, {detailsLocked: false});
 
@@ -127,15 +126,15 @@ describe('alerts and the family key', () => {
     const [genuine] = await storedAlerts(server, ana);
 
     await server.db
-      .doc(`${alertsPath(familyId(ana))}/copy`)
+      .doc(`${alertsPath(familyIdOf(ana))}/copy`)
       .set({...genuine, id: 'copy'});
     await seeAlert(ana, 'copy', {details: null, detailsLocked: true});
   });
 
   it('leaves nothing that names a deleted member', async () => {
     const [ana, eve] = await startFamily(server, ['Ana', 'Eve']);
-    const eveId = memberId(eve);
-    await ana.services.family.setTrustedRecipients(memberId(ana), [eveId]);
+    const eveId = memberIdOf(eve);
+    await ana.services.family.setTrustedRecipients(memberIdOf(ana), [eveId]);
     const hers = await raiseScam(ana, 1);
     await seeAlert(eve, hers);
     await eve.services.alerts.resolve(hers, 'Called her');

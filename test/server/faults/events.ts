@@ -2,8 +2,9 @@ import {isRefusal} from '@kithbell/contract/errors';
 import {WHOLE_FAMILY} from '@kithbell/contract/lists';
 import type {Subject} from '../../../src/domain/types';
 import type {TestPhone} from '../../support/phone';
-import {fictionalNumber, inbox, memberId, scamCall} from '../alerts/helpers';
+import {fictionalNumber, inbox, scamCall} from '../alerts/helpers';
 import {rows} from '../lists/helpers';
+import {memberIdOf} from '../membership/phones';
 import type {Dice} from './dice';
 import {
   FIRST_UNUSED_NUMBER,
@@ -33,7 +34,7 @@ export function createEvents(
   const newNumber = () => fictionalNumber(numbersUsed++);
 
   const expectAlert = (phone: TestPhone, kind: string, from?: Subject) =>
-    ledger.note(phone, 'alerts', memberId(phone), kind, from?.value);
+    ledger.note(phone, 'alerts', memberIdOf(phone), kind, from?.value);
 
   /** True when the mode stops or flags it. */
   function expectScreening(phone: TestPhone, from: Subject, isScam: boolean) {
@@ -55,12 +56,12 @@ export function createEvents(
       expected: stopped ? 'blocked' : 'rang',
     };
     calls.push(call);
-    ledger.note(phone, 'calls', memberId(phone), from.value);
+    ledger.note(phone, 'calls', memberIdOf(phone), from.value);
     call.answer = await phone.ring(from.value);
   }
 
   async function block(phone: TestPhone, subject: Subject, owner: string) {
-    const key = [owner, subject.value, memberId(phone)];
+    const key = [owner, subject.value, memberIdOf(phone)];
     if (!ledger.lines.some(line => line.key === key.join(' '))) {
       ledger.note(phone, 'blocks', ...key);
       await phone.services.lists.block(subject, owner);
@@ -95,7 +96,11 @@ export function createEvents(
   };
 
   const blocksNumber: Event = phone => {
-    const owners = [memberId(phone), WHOLE_FAMILY, memberId(dice.pick(phones))];
+    const owners = [
+      memberIdOf(phone),
+      WHOLE_FAMILY,
+      memberIdOf(dice.pick(phones)),
+    ];
     return dice.chance(0.2)
       ? block(phone, dice.pick(NUISANCES), WHOLE_FAMILY)
       : block(phone, newNumber(), dice.pick(owners));
@@ -135,7 +140,7 @@ export function createEvents(
       return alerts.loadMore();
     }
     return resolves
-      ? alerts.resolve(alert.id, `Handled by ${memberId(phone)}`)
+      ? alerts.resolve(alert.id, `Handled by ${memberIdOf(phone)}`)
       : alerts.markSeen(alert.id);
   };
 

@@ -10,8 +10,9 @@ import type {ListEntry} from '../../../src/services/lists/types';
 import {eventually} from '../../support/eventually';
 import type {TestPhone} from '../../support/phone';
 import {startServer, type TestServer} from '../../support/server';
-import {familyNotices, inbox, memberId, storedAlerts} from '../alerts/helpers';
+import {familyNotices, inbox, storedAlerts} from '../alerts/helpers';
 import {liveEntries, rows} from '../lists/helpers';
+import {memberIdOf} from '../membership/phones';
 import {createDice} from './dice';
 import {createEvents, type Call} from './events';
 import {modeOf, startFamilyOfTen} from './household';
@@ -152,7 +153,7 @@ describe('a family of ten, after 1,000 events among faults', () => {
       phones.map(async phone =>
         (await phone.services.activity.history())
           .filter(({channel}) => channel === 'call')
-          .map(({displaySubject}) => `${memberId(phone)} ${displaySubject}`),
+          .map(({displaySubject}) => `${memberIdOf(phone)} ${displaySubject}`),
       ),
     );
     expect(ledger.discrepancies('calls', recorded.flat())).toEqual([]);
@@ -182,7 +183,7 @@ describe('a family of ten, after 1,000 events among faults', () => {
     expect(entries.map(({owner}) => owner)).toContain(WHOLE_FAMILY);
     for (const phone of phones) {
       const visible = entries.filter(
-        ({owner, addedBy}) => owner !== addedBy || owner === memberId(phone),
+        ({owner, addedBy}) => owner !== addedBy || owner === memberIdOf(phone),
       );
       await inTheEnd(() => {
         const held = rows(phone, 'blocked').filter(
@@ -207,7 +208,7 @@ describe('a family of ten, after 1,000 events among faults', () => {
         const told = familyNotices(phone).map(({target}) => target.id);
         const untold = open.filter(
           ({id, recipientIds}) =>
-            recipientIds.includes(memberId(phone)) && !told.includes(id),
+            recipientIds.includes(memberIdOf(phone)) && !told.includes(id),
         );
         expect(untold).toEqual([]);
       });
@@ -221,7 +222,7 @@ describe('a family of ten, after 1,000 events among faults', () => {
       const expected = alerts
         .filter(
           ({alert}) =>
-            modeOf(phone) !== 'kid' || alert.memberId === memberId(phone),
+            modeOf(phone) !== 'kid' || alert.memberId === memberIdOf(phone),
         )
         .map(({alert: {id, state, count, resolvedBy}, details}) => ({
           id,

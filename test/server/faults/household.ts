@@ -5,8 +5,9 @@ import {eventually} from '../../support/eventually';
 import {startFamily} from '../../support/family';
 import type {TestPhone} from '../../support/phone';
 import type {TestServer} from '../../support/server';
-import {fictionalNumber, memberId} from '../alerts/helpers';
+import {fictionalNumber} from '../alerts/helpers';
 import {reportWidely, syncWatchList} from '../protection/household';
+import {memberIdOf} from '../membership/phones';
 
 const NAMES = [
   'Ana',
@@ -44,7 +45,7 @@ export async function startFamilyOfTen(server: TestServer) {
   for (const child of [mia, leo]) {
     await setKidMode(admin.services, child.services, {Mum: PARENT.value});
   }
-  await admin.services.family.setMode(memberId(gran), 'essentials');
+  await admin.services.family.setMode(memberIdOf(gran), 'essentials');
   await eventually(() => expect(modeOf(gran)).toBe('essentials'));
 
   for (const subject of SCAM_NUMBERS) {

@@ -1,6 +1,5 @@
 import {familyPaths} from '@kithbell/contract/family';
 import {grantAddress, keyPaths, type Link} from '@kithbell/contract/keys';
-import {randomUUID} from 'node:crypto';
 import {householdOf, joinFamily} from '../../../dev/familySteps';
 import {webCryptography} from '../../../dev/standIns/webCryptography';
 import type {Keyring} from '../../../src/services/keys/keyring';
@@ -8,13 +7,10 @@ import type {KeysState, LinkAttempt} from '../../../src/services/keys/types';
 import {eventually} from '../../support/eventually';
 import {startPhone, type TestPhone} from '../../support/phone';
 import type {TestServer} from '../../support/server';
+import {addEmail, familyIdOf, signInOnNewPhone} from '../membership/phones';
 
 export const idOf = (phone: TestPhone) =>
   phone.services.core.identity.deviceId();
-export const memberIdOf = (phone: TestPhone) =>
-  householdOf(phone.services).me.id;
-export const familyIdOf = (phone: TestPhone) =>
-  householdOf(phone.services).family.id;
 export const keysOf = (phone: TestPhone) =>
   phone.services.keys.state.getState();
 
@@ -113,28 +109,18 @@ export async function joinUnlinked(
   return joiner;
 }
 
-export async function addEmail(phone: TestPhone) {
-  const login = [`${randomUUID()}@example.com`, 'a long password'] as const;
-  await phone.services.session.addEmail(...login);
-  return login;
-}
-
 export async function signInElsewhere(
   server: TestServer,
   first: TestPhone,
   how: 'add' | 'replace',
-  login?: readonly [string, string],
+  email?: string,
 ) {
-  login ??= await addEmail(first);
+  email ??= await addEmail(first);
   const replacedId = how === 'replace' ? idOf(first) : null;
   if (replacedId) {
     await first.stop();
   }
-  const second = await startPhone(server);
-  await second.services.session.signInWithEmail(...login);
-  await eventually(() =>
-    expect(second.services.family.state.getState().phase).toBe('newPhone'),
-  );
+  const second = await signInOnNewPhone(server, email);
   await second.services.family.addThisPhone(replacedId);
   return second;
 }

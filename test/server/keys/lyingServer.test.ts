@@ -14,16 +14,15 @@ import {dumpFirestore} from '../../support/dumpFirestore';
 import {startFamily} from '../../support/family';
 import type {TestPhone} from '../../support/phone';
 import {startServer, type TestServer} from '../../support/server';
+import {familyIdOf, memberIdOf} from '../membership/phones';
 import {
   digitsOn,
-  familyIdOf,
   grantDocument,
   hearAll,
   idOf,
   joinUnlinked,
   keysOf,
   linkDocument,
-  memberIdOf,
   onEach,
   reach,
   reachStep,

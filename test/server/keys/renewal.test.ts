@@ -1,15 +1,14 @@
 import {linkPhones} from '../../../dev/familySteps';
-import {requireCurrentKey} from '../../../functions/src/keys';
+import {requireCurrentKey} from '../../../functions/src/keys/requireCurrentKey';
 import {dumpFirestore} from '../../support/dumpFirestore';
 import {eventually} from '../../support/eventually';
 import {startFamily} from '../../support/family';
 import {startServer, type TestServer} from '../../support/server';
+import {familyIdOf, memberIdOf} from '../membership/phones';
 import {
-  familyIdOf,
   idOf,
   joinUnlinked,
   keysOf,
-  memberIdOf,
   reach,
   ringOf,
   shareOneKey,

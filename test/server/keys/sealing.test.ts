@@ -4,14 +4,8 @@ import {eventually} from '../../support/eventually';
 import {startFamily} from '../../support/family';
 import {startPhone} from '../../support/phone';
 import {startServer, type TestServer} from '../../support/server';
-import {
-  familyIdOf,
-  keysOf,
-  memberIdOf,
-  reach,
-  ringOf,
-  shareOneKey,
-} from './keySteps';
+import {familyIdOf, memberIdOf} from '../membership/phones';
+import {keysOf, reach, ringOf, shareOneKey} from './keySteps';
 
 let server: TestServer;
 beforeEach(async () => {

@@ -4,13 +4,12 @@ import {householdOf} from '../../../dev/familySteps';
 import {webCryptography} from '../../../dev/standIns/webCryptography';
 import {startFamily} from '../../support/family';
 import {startServer, type TestServer} from '../../support/server';
+import {familyIdOf, memberIdOf} from '../membership/phones';
 import {
-  familyIdOf,
   grantDocument,
   hearAll,
   idOf,
   keysOf,
-  memberIdOf,
   onEach,
   reach,
   reachStep,

@@ -4,7 +4,8 @@ import {dumpFirestore} from '../../support/dumpFirestore';
 import {eventually} from '../../support/eventually';
 import {startFamily} from '../../support/family';
 import {startServer, type TestServer} from '../../support/server';
-import {familyId, fictionalNumber, memberId} from '../alerts/helpers';
+import {fictionalNumber} from '../alerts/helpers';
+import {familyIdOf, memberIdOf} from '../membership/phones';
 import {
   addSecondPhone,
   liveEntries,
@@ -39,7 +40,7 @@ describe('the Blocklist across phones', () => {
     await father.settled();
     father.setAirplaneMode(true);
 
-    await daughter.services.lists.block(one, memberId(father));
+    await daughter.services.lists.block(one, memberIdOf(father));
     await daughter.settled();
     expect(delivery()).toBe('pending');
     expect(daughter.services.lists.standing(one).blocked).toBe(false);
@@ -47,7 +48,7 @@ describe('the Blocklist across phones', () => {
     father.setAirplaneMode(false);
     await eventually(() => expect(delivery()).toBe('applied'));
     expect(rows(father, 'blocked')).toMatchObject([
-      {subject: one, addedBy: memberId(daughter)},
+      {subject: one, addedBy: memberIdOf(daughter)},
     ]);
     expect(await father.ring('+1 202 555 0184')).toBe('blocked');
     expect(
@@ -103,7 +104,7 @@ describe('the Blocklist across phones', () => {
     const [ana, dad] = await startFamily(server, ['Ana', 'Dad']);
     await dad.services.lists.markSafe(one);
     await ana.services.lists.block(one, WHOLE_FAMILY);
-    await ana.services.lists.block(two, memberId(dad));
+    await ana.services.lists.block(two, memberIdOf(dad));
     await syncAll(ana, dad);
     await dad.services.lists.markSafe(two);
 
@@ -117,7 +118,7 @@ describe('the Blocklist across phones', () => {
 
   it('undoes a removal everywhere, keeping who added the entry', async () => {
     const [ana, dad] = await startFamily(server, ['Ana', 'Dad']);
-    await ana.services.lists.block(one, memberId(dad));
+    await ana.services.lists.block(one, memberIdOf(dad));
     await syncAll(ana, dad);
     const {createdAt, id} = rowFor(dad, 'blocked', one);
 
@@ -127,7 +128,7 @@ describe('the Blocklist across phones', () => {
     await undo();
     await syncAll(ana, dad);
     expect(rows(ana, 'blocked')).toMatchObject([
-      {subject: one, addedBy: memberId(ana), createdAt},
+      {subject: one, addedBy: memberIdOf(ana), createdAt},
     ]);
   });
 
@@ -172,7 +173,7 @@ describe('the Blocklist across phones', () => {
       await ana.settled();
       for (const {id} of await liveEntries(server, ana)) {
         await server.db
-          .doc(`${listPaths.entries(familyId(ana))}/${id}`)
+          .doc(`${listPaths.entries(familyIdOf(ana))}/${id}`)
           .update({list: 'blocked', owner: WHOLE_FAMILY, personal: false});
       }
     });
@@ -190,7 +191,7 @@ describe('the Blocklist across phones', () => {
     await lists.block(one);
     await syncAll(ana);
     await server.db
-      .doc(listPaths.head(familyId(ana)))
+      .doc(listPaths.head(familyIdOf(ana)))
       .update({'counts.blocked': LIST_LIMITS.blocked});
 
     await lists.block(two);

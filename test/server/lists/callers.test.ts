@@ -6,7 +6,8 @@ import {newAccount} from '../../support/account';
 import {startFamily} from '../../support/family';
 import type {TestPhone} from '../../support/phone';
 import {startServer, type TestServer} from '../../support/server';
-import {fictionalNumber, memberId} from '../alerts/helpers';
+import {fictionalNumber} from '../alerts/helpers';
+import {memberIdOf} from '../membership/phones';
 import {liveEntries, rows, syncAll} from './helpers';
 
 type Who = 'admin' | 'adult' | 'child';
@@ -34,7 +35,7 @@ beforeAll(async () => {
   phones = {admin, adult, child};
   await setKidMode(admin.services, child.services, {Mum: '+12025550100'});
   await admin.services.lists.block(fictionalNumber(1));
-  await admin.services.lists.block(fictionalNumber(2), memberId(child));
+  await admin.services.lists.block(fictionalNumber(2), memberIdOf(child));
   await syncAll(admin, adult, child);
 });
 afterAll(() => server.stop());
@@ -60,7 +61,7 @@ describe('the list functions', () => {
     async (who, list, owner, expected) => {
       const addition = entry(
         list,
-        owner in phones ? memberId(phones[owner as Who]) : owner,
+        owner in phones ? memberIdOf(phones[owner as Who]) : owner,
       );
       const {added, refused} = await callAs(who)('changeLists', {
         add: [addition],
@@ -75,7 +76,7 @@ describe('the list functions', () => {
     const [trusted] = rows(phones.admin, 'trusted');
     const blockOf = (who: Who) =>
       rows(phones.admin, 'blocked').find(
-        ({owner}) => owner === memberId(phones[who]),
+        ({owner}) => owner === memberIdOf(phones[who]),
       );
     for (const [who, id, code] of [
       ['child', blockOf('child')!.id, 'adultsOnly'],
@@ -109,7 +110,7 @@ describe('the list functions', () => {
 
   it('let nobody overwrite an entry', async () => {
     const {id} = rows(phones.admin, 'trusted')[0]!;
-    const forged = {...entry('ownNumber', memberId(phones.child)), id};
+    const forged = {...entry('ownNumber', memberIdOf(phones.child)), id};
     await callAs('child')('changeLists', {add: [forged]});
     await callAs('admin')('resealLists', {
       keyVersion: 1,

@@ -1,12 +1,12 @@
 import {listPaths, type ListDocument} from '@kithbell/contract/lists';
-import {randomUUID} from 'node:crypto';
 import {linkPhones} from '../../../dev/familySteps';
 import type {Subject} from '../../../src/domain/types';
 import type {ListName} from '../../../src/services/lists/types';
 import {eventually} from '../../support/eventually';
-import {startPhone, type TestPhone} from '../../support/phone';
+import type {TestPhone} from '../../support/phone';
 import type {TestServer} from '../../support/server';
-import {familyId} from '../alerts/helpers';
+import {signInElsewhere} from '../keys/keySteps';
+import {familyIdOf} from '../membership/phones';
 
 export const rows = (phone: TestPhone, list: ListName) =>
   phone.services.lists.state
@@ -38,28 +38,15 @@ export async function syncAll(...phones: TestPhone[]) {
 
 export async function liveEntries(server: TestServer, phone: TestPhone) {
   const {docs} = await server.db
-    .collection(listPaths.entries(familyId(phone)))
+    .collection(listPaths.entries(familyIdOf(phone)))
     .get();
   return docs
     .map(document => document.data() as ListDocument)
     .filter(entry => !entry.removed);
 }
 
-/** A new phone signed in to the same account, and not yet one of its devices. */
-export async function signInElsewhere(server: TestServer, first: TestPhone) {
-  const login = [`${randomUUID()}@example.org`, 'a long password'] as const;
-  await first.services.session.addEmail(...login);
-  const phone = await startPhone(server);
-  await phone.services.session.signInWithEmail(...login);
-  await eventually(() =>
-    expect(phone.services.family.state.getState().phase).toBe('newPhone'),
-  );
-  return phone;
-}
-
 export async function addSecondPhone(server: TestServer, first: TestPhone) {
-  const phone = await signInElsewhere(server, first);
-  await phone.services.family.addThisPhone(null);
+  const phone = await signInElsewhere(server, first, 'add');
   await linkPhones(first.services, phone.services);
   return phone;
 }

@@ -4,13 +4,14 @@ import {eventually} from '../../support/eventually';
 import {startFamily} from '../../support/family';
 import type {TestPhone} from '../../support/phone';
 import {startServer, type TestServer} from '../../support/server';
-import {fictionalNumber, memberId} from '../alerts/helpers';
+import {fictionalNumber} from '../alerts/helpers';
+import {signInElsewhere} from '../keys/keySteps';
+import {memberIdOf} from '../membership/phones';
 import {
   addSecondPhone,
   liveEntries,
   rows,
   seeStanding,
-  signInElsewhere,
   syncAll,
 } from './helpers';
 
@@ -42,7 +43,7 @@ describe('the lists under a new key', () => {
     await dad.settled();
 
     await dad.restart(async () => {
-      await ana.services.family.removeMember(memberId(eve));
+      await ana.services.family.removeMember(memberIdOf(eve));
       await seeResealed(ana, 520);
     });
 
@@ -65,10 +66,7 @@ describe('the lists under a new key', () => {
     await dad.services.lists.block(personal);
     await syncAll(lost, dad, mia);
 
-    const ana = await signInElsewhere(server, lost);
-    const lostId = lost.services.core.identity.deviceId();
-    await lost.stop();
-    await ana.services.family.addThisPhone(lostId);
+    const ana = await signInElsewhere(server, lost, 'replace');
     await ana.services.keys.startAfresh();
     expect(await mia.ring(mum.value)).toBe('rang');
     expect(await dad.ring(personal.value)).toBe('blocked');

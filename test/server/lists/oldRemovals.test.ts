@@ -6,7 +6,8 @@ import {
 import {FieldValue} from 'firebase-admin/firestore';
 import {startFamily} from '../../support/family';
 import {startServer, type TestServer} from '../../support/server';
-import {familyId, fictionalNumber} from '../alerts/helpers';
+import {fictionalNumber} from '../alerts/helpers';
+import {familyIdOf} from '../membership/phones';
 import {rowFor, syncAll, values} from './helpers';
 
 let server: TestServer;
@@ -26,12 +27,14 @@ test('an old removal leaves the server, and a phone that was away still learns o
   expect(values(dad, 'blocked')).toContain(removed.value);
 
   const {id} = rowFor(ana, 'blocked', removed);
-  const tombstone = server.db.doc(`${listPaths.entries(familyId(ana))}/${id}`);
+  const tombstone = server.db.doc(
+    `${listPaths.entries(familyIdOf(ana))}/${id}`,
+  );
   await ana.services.lists.remove(id);
   await syncAll(ana);
   expect((await tombstone.get()).get('removed')).toBe(true);
   await server.db
-    .doc(listPaths.head(familyId(ana)))
+    .doc(listPaths.head(familyIdOf(ana)))
     .update({revision: FieldValue.increment(REMEMBERED_CHANGES - 1)});
   await ana.services.lists.block(later, WHOLE_FAMILY);
   await syncAll(ana);

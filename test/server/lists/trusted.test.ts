@@ -8,7 +8,8 @@ import {eventually} from '../../support/eventually';
 import {startFamily} from '../../support/family';
 import {startPhone, type TestPhone} from '../../support/phone';
 import {startServer, type TestServer} from '../../support/server';
-import {fictionalNumber, memberId} from '../alerts/helpers';
+import {fictionalNumber} from '../alerts/helpers';
+import {memberIdOf} from '../membership/phones';
 import {
   addSecondPhone,
   rowFor,
@@ -39,12 +40,12 @@ const seeCount = (child: TestPhone, count: number) =>
 describe('trusted numbers', () => {
   it('start Kid mode only once the phone holds them all', async () => {
     const [ana, mia] = await startFamily(server, ['Ana', 'Mia']);
-    await ana.services.lists.trust(memberId(mia), gran.value, 'Gran');
+    await ana.services.lists.trust(memberIdOf(mia), gran.value, 'Gran');
     await syncAll(mia);
     mia.faults.network = name =>
       name === 'getListChanges' ? 'loseRequest' : undefined;
-    await ana.services.lists.trust(memberId(mia), mum.value, 'Mum');
-    await ana.services.family.setMode(memberId(mia), 'kid');
+    await ana.services.lists.trust(memberIdOf(mia), mum.value, 'Mum');
+    await ana.services.family.setMode(memberIdOf(mia), 'kid');
 
     await eventually(() =>
       expect(householdOf(mia.services).me.mode).toBe('kid'),
@@ -70,7 +71,7 @@ describe('trusted numbers', () => {
     await seeCount(mia, 2);
 
     await lists.remove(rowFor(ana, 'trusted', gran).id);
-    await lists.trust(memberId(mia), mum.value, ' Mamá ');
+    await lists.trust(memberIdOf(mia), mum.value, ' Mamá ');
     await expect(lists.remove(rowFor(ana, 'trusted', mum).id)).rejects.toThrow(
       'kidNeedsTrustedNumber',
     );
@@ -116,7 +117,7 @@ describe('an unlinked phone', () => {
     await dad.restart();
     expect(await dad.ring(stranger.value)).toBe('blocked');
     expect(dad.services.family.unsharedNumber.getState().number).toBeNull();
-    expect(ana.services.lists.numberOf(memberId(dad))).toBeNull();
+    expect(ana.services.lists.numberOf(memberIdOf(dad))).toBeNull();
 
     await linkPhones(ana.services, dad.services);
     await seeStanding(ana, stranger, {blocked: true});
@@ -124,6 +125,6 @@ describe('an unlinked phone', () => {
 
     await dad.services.lists.setOwnNumber(mum.value);
     await seeStanding(ana, gran, {family: false});
-    expect(ana.services.lists.numberOf(memberId(dad))).toBe(mum.value);
+    expect(ana.services.lists.numberOf(memberIdOf(dad))).toBe(mum.value);
   });
 });

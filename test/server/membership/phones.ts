@@ -12,6 +12,10 @@ export const person = (displayName: string) => ({displayName, ownNumber: null});
 
 export const homeOf = (phone: TestPhone) => householdOf(phone.services);
 
+export const memberIdOf = (phone: TestPhone) => homeOf(phone).me.id;
+
+export const familyIdOf = (phone: TestPhone) => homeOf(phone).family.id;
+
 export const phaseOf = (phone: TestPhone) =>
   phone.services.family.state.getState().phase;
 

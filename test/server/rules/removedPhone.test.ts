@@ -13,8 +13,9 @@ import {startFamily} from '../../support/family';
 import type {TestPhone} from '../../support/phone';
 import {startServer, type TestServer} from '../../support/server';
 import {seeAlert} from '../alerts/helpers';
-import {addEmail, familyIdOf, idOf, signInElsewhere} from '../keys/keySteps';
+import {idOf, signInElsewhere} from '../keys/keySteps';
 import {newEmail, PHONE} from '../membership/accounts';
+import {addEmail, familyIdOf, PASSWORD} from '../membership/phones';
 
 let server: TestServer;
 beforeEach(async () => {
@@ -79,11 +80,11 @@ async function expectShutOut(
 test('a replaced phone is shut out', async () => {
   const [lost] = await startFamily(server, ['Ana'], {free: true});
   await nextSecond();
-  const login = await addEmail(lost);
+  const email = await addEmail(lost);
   await lost.settled();
   const old = await signInOf(lost);
   await nextSecond();
-  const successor = await signInElsewhere(server, lost, 'replace', login);
+  const successor = await signInElsewhere(server, lost, 'replace', email);
 
   await expectShutOut(old, idOf(successor));
   expect(await (await signInOf(successor)).readAlerts()).toBe(200);
@@ -91,9 +92,9 @@ test('a replaced phone is shut out', async () => {
 
 test('a removed phone is shut out although it signed in after the one that stays', async () => {
   const [first] = await startFamily(server, ['Ana'], {free: true});
-  const login = await addEmail(first);
+  const email = await addEmail(first);
   await nextSecond();
-  const second = await signInElsewhere(server, first, 'add', login);
+  const second = await signInElsewhere(server, first, 'add', email);
   const removed = await signInOf(second);
   expect(await removed.readAlerts()).toBe(200);
   await first.services.family.removePhone(idOf(second));
@@ -104,7 +105,7 @@ test('a removed phone is shut out although it signed in after the one that stays
 
 test('a member’s only phone is shut out, and their password recovers the account', async () => {
   const [admin, rosa] = await startFamily(server, ['Ana', 'Rosa']);
-  const login = await addEmail(rosa);
+  const email = await addEmail(rosa);
   await rosa.settled();
   const [removed, id] = [await signInOf(rosa), idOf(rosa)];
   await admin.services.family.removePhone(id);
@@ -116,7 +117,7 @@ test('a member’s only phone is shut out, and their password recovers the accou
     }),
   );
   await nextSecond();
-  const recovered = await signInElsewhere(server, rosa, 'add', login);
+  const recovered = await signInElsewhere(server, rosa, 'add', email);
   expect(await (await signInOf(recovered)).readAlerts()).toBe(200);
 });
 
@@ -130,7 +131,7 @@ test('a removed phone does not get back in by adding an email afterwards', async
   await nextSecond();
   await linkWithCredential(
     rosa.runtime.ports.backend.auth().currentUser!,
-    EmailAuthProvider.credential(newEmail(), 'a long password'),
+    EmailAuthProvider.credential(newEmail(), PASSWORD),
   );
 
   await expectShutOut(await signInOf(rosa), idOf(rosa));
@@ -143,11 +144,11 @@ test('a phone keeps its listeners through an email, a second phone and a new tok
   const hearsOfHelp = async () =>
     seeAlert(first, await rosa.services.alerts.signal('help'));
   await nextSecond();
-  const login = await addEmail(first);
+  const email = await addEmail(first);
   await hearsOfHelp();
 
   await nextSecond();
-  const second = await signInElsewhere(server, first, 'add', login);
+  const second = await signInElsewhere(server, first, 'add', email);
   await first.services.family.removePhone(idOf(second));
   await first.runtime.ports.backend.auth().currentUser!.getIdToken(true);
   await hearsOfHelp();
