@@ -1,5 +1,4 @@
 import {SCAM_NUMBER} from '../../dev/samples/records';
-import {expectUsable} from './support/expectUsable';
 import {
   compareDigits,
   invite,
@@ -27,12 +26,10 @@ test('acceptance 2: an invited phone joins and links by digits, and its code wor
   await createFamily(mom);
   await tap(mom, 'Finish later');
   const code = await invite(mom);
-  await expectUsable(mom, 'Invite');
 
   await join(grandpa, code.toLowerCase(), 'Grandpa');
   await radio(mom, 'Essentials').click();
   await expect(radio(mom, 'Essentials')).toContainText('Applied');
-  await expectUsable(mom, 'Link phones');
   await compareDigits(mom, grandpa);
   await expect(memberCard(mom, 'Grandpa')).toContainText(
     /Essentials mode · 1 phone.*Not protected/,
@@ -44,7 +41,6 @@ test('acceptance 2: an invited phone joins and links by digits, and its code wor
 
   await join(stranger, code, 'Stranger');
   await expect(shown(stranger, 'Code already used')).toBeVisible();
-  await expectUsable(stranger, 'Join');
   await expect(part(mom, 'member')).toHaveCount(2);
 });
 

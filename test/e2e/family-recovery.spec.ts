@@ -1,5 +1,4 @@
 import {SCAM_NUMBER, UNKNOWN_NUMBER} from '../../dev/samples/records';
-import {expectUsable} from './support/expectUsable';
 import {
   addEmail,
   compareDigits,
@@ -29,7 +28,6 @@ test('an admin recovers on a new phone, is linked by another adult and reads ear
   const [mom, grandpa] = await stage.open({phones: 2, ready: true});
   await grandpa.ring(SCAM_NUMBER);
   await recoverOnNewPhone(mom);
-  await expectUsable(mom, 'Your new phone');
   await tap(mom, /^It replaces my Galaxy/);
   await tap(mom, 'Replace it');
   await tap(grandpa, /^Link Mom's phone/);

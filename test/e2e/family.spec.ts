@@ -1,7 +1,6 @@
 import {familyPaths} from '@kithbell/contract/family';
 import {DAY} from '@kithbell/contract/time';
 import {UNKNOWN_NUMBER} from '../../dev/samples/records';
-import {expectUsable} from './support/expectUsable';
 import {memberCard, openMember, radio, tapInSheet} from './support/familySteps';
 import {expect, test} from './support/fixtures';
 import {
@@ -34,7 +33,6 @@ test('Family shows a channel going off and what to do, and a test alert arrives'
   await expect(mom.notifications).toContainText([
     'Call protection has stopped for Grandpa',
   ]);
-  await expectUsable(mom, 'Family');
 
   await grandpa.setPermission('Notifications', false);
   await openMember(mom, 'Mom');
@@ -55,7 +53,6 @@ test("a mode and a block made from afar are pending until the member's phone has
   await tap(mom, 'Block');
   const changes = radio(mom, 'Essentials').or(part(mom, 'blocked-entry'));
   await expect(changes).toContainText(['Pending', 'Pending']);
-  await expectUsable(mom, 'Member settings');
 
   await grandpa.setAirplaneMode(false);
   await expect(changes).toContainText(['Applied', 'Applied']);

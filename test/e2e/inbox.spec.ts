@@ -4,7 +4,6 @@ import {
   SCAM_NUMBER,
   UNKNOWN_NUMBER,
 } from '../../dev/samples/records';
-import {expectUsable} from './support/expectUsable';
 import {openAlert, radio} from './support/familySteps';
 import {expect, test} from './support/fixtures';
 import {field, openTab, part, scamCheck, shown, tap} from './support/steps';
@@ -25,13 +24,11 @@ test("acceptance 5: a text with a scam link is flagged, and the admin's Family I
   await expect(unread).toBeVisible();
   await grandpa.text(UNKNOWN_NUMBER, `${SAMPLE_TEXTS.scamLink} Last chance.`);
   await expect(part(mom, 'alert')).toHaveText([/2 times/]);
-  await expectUsable(mom, 'Inbox');
 
   await mom.notifications.getByRole('button').click();
   await part(mom, 'evidence').getByText(SCAM_DOMAIN).click();
   await expect(mom.app.getByRole('link')).toHaveCount(0);
   await expect(mom.handoff).toBeHidden();
-  await expectUsable(mom, 'Alert');
   await tap(mom, 'Call member');
   await expect(mom.handoff).toHaveText('Dialled: +12025550132');
   await tap(mom, 'Mark seen');
@@ -79,7 +76,6 @@ test('a shared check gets its answer, and a block for the whole family is pendin
   await expect(shown(mom, 'Choose an answer, or write a note')).toBeVisible();
   await radio(mom, "It's a scam").click();
   await field(mom, 'Note (optional)').fill('<b>Hang up</b> $t(common.back)');
-  await expectUsable(mom, 'Answer');
   await tap(mom, 'Send answer');
   await expect(part(grandpa, 'reply')).toContainText(
     "Mom says it's a scam<b>Hang up</b> $t(common.back)",

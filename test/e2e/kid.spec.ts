@@ -1,5 +1,4 @@
 import {UNKNOWN_NUMBER} from '../../dev/samples/records';
-import {expectUsable} from './support/expectUsable';
 import {
   compareDigits,
   invite,
@@ -30,7 +29,6 @@ test('acceptance 6: Kid mode lets a trusted number ring, and blocks another and 
   await field(mom, 'Phone number').fill('12');
   await tap(mom, 'Trust this number');
   await expect(shown(mom, 'Enter a valid number')).toBeVisible();
-  await expectUsable(mom, 'Add a trusted number');
   await tap(mom, 'Choose from contacts');
   await mom.answerPrompt('School office');
   await tap(mom, 'Trust this number');

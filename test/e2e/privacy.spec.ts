@@ -9,13 +9,9 @@ import {
 import {chosenPorts} from '../emulator/ports';
 import {emulatorLog} from '../emulator/workFolder';
 import {dumpFirestore} from '../support/dumpFirestore';
-import {openAlert} from './support/familySteps';
+import {memberOn, openAlert} from './support/familySteps';
 import {expect, test} from './support/fixtures';
-import type {PreviewPhone} from './support/previewPhone';
 import {field, openFromMore, openTab, part, shown, tap} from './support/steps';
-
-const memberOn = (phone: PreviewPhone) =>
-  phone.withServices(({family}) => family.state.getState().household!.me);
 
 /** Encoding is not hiding, so base64 is searched decoded as well. */
 function leaks(text: string, secrets: string[]) {

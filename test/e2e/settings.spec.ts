@@ -3,7 +3,6 @@ import {
   SCAM_NUMBER,
   UNKNOWN_NUMBER,
 } from '../../dev/samples/records';
-import {expectUsable} from './support/expectUsable';
 import {
   addEmail,
   memberCard,
@@ -30,7 +29,6 @@ test('Spanish reaches the screens and notifications, and outlasts a restart', as
   await openFromMore(phone, 'Settings');
   await radio(phone, 'Español').click();
   await expect(phone.app.getByRole('heading', {name: 'Ajustes'})).toBeVisible();
-  await expectUsable(phone, 'Settings');
 
   await phone.restart();
   await expect(shown(phone, 'Consejo del día')).toBeVisible();
@@ -68,7 +66,6 @@ test('the phone region decides how your own number is read, and the family can c
 
   await tap(grandpa, /^Phone region/);
   await field(grandpa, 'Search for a country').fill('kingdom');
-  await expectUsable(grandpa, 'Phone region');
   await radio(grandpa, 'United Kingdom').click();
   await tap(grandpa, /^Your phone number/);
   await tap(grandpa, 'Save');

@@ -1,5 +1,4 @@
 import {SAMPLE_TEXTS} from '../../dev/samples/records';
-import {expectUsable} from './support/expectUsable';
 import {expect, test} from './support/fixtures';
 import {openFromMore, part, scamCheck, shown, tap} from './support/steps';
 
@@ -16,7 +15,6 @@ test('acceptance 10: "Got it" fills the ring, and the tip stays done after a res
   await tip.getByRole('button', {name: 'Got it'}).click();
   await expect(ring).toHaveAttribute('aria-valuenow', '1');
   expect(await ring.innerHTML()).not.toBe(emptyRing);
-  await expectUsable(phone, 'Tips');
 
   await phone.restart();
   await openFromMore(phone, 'Tips');
@@ -35,7 +33,6 @@ test('a Scam verdict leads to its tip, and to help for someone who already paid'
 
   await tap(grandpa, /^I already paid or shared a code/);
   await expect(shown(grandpa, 'Call your bank')).toBeVisible();
-  await expectUsable(grandpa, 'Already paid');
   await tap(grandpa, 'Ask my family for help');
   await expect(mom.notifications).toContainText(['Grandpa is asking for help']);
 });

@@ -12,6 +12,12 @@ function layoutFaults(body: HTMLElement) {
       if (left < -1 || right > body.clientWidth + 1) {
         return `off the screen: ${name}`;
       }
+      if (
+        !element.matches(CONTROLS) &&
+        element.scrollWidth > element.clientWidth + 1
+      ) {
+        return `wider than its box: ${name}`;
+      }
       const small = Math.round(Math.min(width, height)) < 48;
       return small && element.matches(CONTROLS)
         ? `under 48 points: ${name}`
@@ -19,15 +25,11 @@ function layoutFaults(body: HTMLElement) {
     });
 }
 
+export const usabilityFaults = async (phone: PreviewPhone) => [
+  ...(await phone.accessibilityFaults()),
+  ...(await phone.app.locator('body').evaluate(layoutFaults)),
+];
+
 /** The screen that is showing passes axe, fits the phone's width and has thumb-sized controls. */
-export async function expectUsable(phone: PreviewPhone, screen: string) {
-  await expect
-    .poll(
-      async () => [
-        ...(await phone.accessibilityFaults()),
-        ...(await phone.app.locator('body').evaluate(layoutFaults)),
-      ],
-      screen,
-    )
-    .toEqual([]);
-}
+export const expectUsable = (phone: PreviewPhone, screen: string) =>
+  expect.poll(() => usabilityFaults(phone), screen).toEqual([]);

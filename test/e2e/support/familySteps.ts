@@ -3,7 +3,10 @@ import {expect} from '@playwright/test';
 import type {PreviewPhone} from './previewPhone';
 import {field, openFromMore, openTab, part, shown, tap} from './steps';
 
-const PASSWORD = 'four random words here';
+export const PASSWORD = 'four random words here';
+
+export const memberOn = (phone: PreviewPhone) =>
+  phone.withServices(({family}) => family.state.getState().household!.me);
 
 export const memberCard = (phone: PreviewPhone, name: string) =>
   part(phone, 'member').filter({

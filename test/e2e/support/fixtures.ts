@@ -26,6 +26,8 @@ function previewStage(page: Page) {
         pair.join('='),
       );
       await page.goto(`/?${query.join('&')}`);
+      // The page's script awaits before it builds the stage, so it outlasts the load event.
+      await page.getByTitle('Phone 1').waitFor();
       if (ready) {
         await page.getByRole('button', {name: 'Load a ready family'}).click();
         await expect(page.getByText('The family is ready')).toBeVisible({
