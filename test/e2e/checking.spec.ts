@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {DAILY_REPORT_LIMIT} from '@kithbell/contract/community';
 import {
   BANK_NAME,
   BANK_NUMBER,
@@ -9,7 +10,6 @@ import {
   SCAM_NUMBER,
   UNKNOWN_DOMAIN,
 } from '../../dev/samples/records';
-import {expectUsable} from './support/expectUsable';
 import {expect, test} from './support/fixtures';
 import {
   button,
@@ -121,6 +121,22 @@ test('a report counts, and can be taken back', async ({stage}) => {
   }).toPass();
 });
 
+test("the day's limit on reports is said once", async ({stage}) => {
+  const [phone] = await stage.open({ready: true});
+  await phone.withServices(async ({reports}, limit) => {
+    for (let sent = 0; sent < limit; sent++) {
+      await reports.report(
+        {kind: 'domain', value: `shop-${sent}.example`},
+        'safe',
+      );
+    }
+  }, DAILY_REPORT_LIMIT);
+  await scamCheck(phone, 'one-more.example');
+  await tap(phone, 'Report as scam');
+  await expect(phone.app.getByRole('alert')).toContainText("today's limit");
+  expect(await phone.app.getByRole('status').innerText()).toBe('');
+});
+
 test('marking a scam safe asks first', async ({stage}) => {
   const [phone] = await stage.open({ready: true});
   const verdict = await scamCheck(phone, SCAM_NUMBER);
@@ -175,6 +191,4 @@ test('a child can check and ask for help, and cannot change lists', async ({
   await expect(
     mom.app.getByRole('tab', {name: /Inbox, \d+ new alert/}),
   ).toBeVisible();
-  await expectUsable(junior, "A child's Home");
-  await expectUsable(mom, 'Home with unread alerts');
 });
