@@ -1,6 +1,8 @@
-import {invite, join, openMember} from './support/familySteps';
+import {SCAM_LINK} from '../../dev/samples/records';
+import {setPlanByOperator} from '../../functions/src/membership';
+import {invite, join, memberOn, openMember} from './support/familySteps';
 import {expect, test} from './support/fixtures';
-import {createFamily, part, shown, tap} from './support/steps';
+import {createFamily, openFromMore, part, shown, tap} from './support/steps';
 
 test('acceptance 7: a third phone is refused on the free plan, and joins once a purchase succeeds', async ({
   stage,
@@ -66,4 +68,46 @@ test('on the free plan a recipient can be swapped, and a second is saved after t
   await mom.app.getByRole('checkbox', {name: 'Mom'}).click();
   await tap(mom, 'Upgrade to Premium');
   await expect(chosen).toHaveText([/Mom/, /Aunt/]);
+});
+
+test('restoring finds nothing until the store holds a purchase', async ({
+  stage,
+}) => {
+  const [mom] = await stage.open();
+  await createFamily(mom);
+  await tap(mom, 'Finish later');
+  await openFromMore(mom, 'Plan');
+  await tap(mom, 'Restore a purchase');
+  await expect(shown(mom, 'We found no purchase to restore')).toBeVisible();
+  await expect(part(mom, 'current-plan')).toContainText(/Free.*1 of 2/);
+
+  await mom.withServices(({core}) => core.ports.billing!.purchase('premium'));
+  await mom.restart();
+  await openFromMore(mom, 'Plan');
+  await tap(mom, 'Restore a purchase');
+  await expect(part(mom, 'current-plan')).toContainText(/Premium.*1 of 10/);
+});
+
+test('a lapse keeps every phone, stops the web filter and says so', async ({
+  stage,
+  server,
+}) => {
+  const [mom, grandpa, junior] = await stage.open({phones: 3, ready: true});
+  await expect
+    .poll(() =>
+      mom.withServices(({plan}) => plan.state.getState().subscription.status),
+    )
+    .toBe('active');
+  await setPlanByOperator(server, (await memberOn(mom)).familyId, 'free');
+
+  await expect(part(grandpa, 'channel-web')).toContainText(
+    /Off.*needs Premium/,
+  );
+  expect(await grandpa.openPage(SCAM_LINK)).toBe('The page opened.');
+  await expect(shown(grandpa, 'Premium has ended')).toBeVisible();
+  await mom.notifications.getByText('Premium has ended').click();
+  await expect(junior.notifications).toHaveCount(0);
+  await expect(part(mom, 'current-plan')).toContainText(
+    /Free.*3 phones in use on a plan for 2/,
+  );
 });
