@@ -52,10 +52,12 @@ export function createPages(path: Path): Pages {
   async function checkSite(link: Link): Promise<Outcome | null> {
     const site = domainSubject(link);
     const evidence = await checker.evidenceFor([site]);
+    const modelScore = scorer.score(link);
+    const scoredOnce = {score: (): number => modelScore};
     const {verdict, sources} = linkPart(
       {...link, forwards: false},
       evidence,
-      scorer,
+      scoredOnce,
     );
     if (verdict !== 'scam') {
       return null;
@@ -64,10 +66,8 @@ export function createPages(path: Path): Pages {
     const needsLookup =
       sources.includes('model') ||
       reputation.onWatchList(await checker.hashOf(site));
-    const result = needsLookup
-      ? await checker.check(item)
-      : judge(item, evidence, scorer, false);
-    return outcomes.decide('web', result);
+    const offline = needsLookup && !(await checker.lookUp(subjectsOf(item)));
+    return outcomes.decide('web', judge(item, evidence, scoredOnce, offline));
   }
 
   async function recordStopped({url, at}: StoppedPage): Promise<void> {
