@@ -15,6 +15,7 @@ module.exports = {
       ...shared,
       displayName: 'server',
       testMatch: ['<rootDir>/test/server/**/*.test.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/emulator/jestRetry.ts'],
       globalSetup: '<rootDir>/test/emulator/jestSetup.ts',
       globalTeardown: '<rootDir>/test/emulator/jestTeardown.ts',
     },

@@ -12,6 +12,8 @@ export default defineConfig({
   reporter: 'list',
   workers: 1,
   forbidOnly: true,
+  // For the reason in test/emulator/jestRetry.ts.
+  retries: process.env.CI ? 1 : 0,
   timeout: 180_000,
   expect: {timeout: 30_000},
   use: {
