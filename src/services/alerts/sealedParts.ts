@@ -1,6 +1,7 @@
 import type {Alert} from '@kithbell/contract/alerts';
 import {MAX_SUBJECT_LENGTH} from '@kithbell/contract/lists';
 import type {CheckEvent, ReasonCode, Subject} from '../../domain/types';
+import {unique} from '../../domain/unique';
 import {arrayOf, isString, nullOr, oneOf, shapeOf} from '../core/guards';
 import type {Guard} from '../core/types';
 import type {FamilyKeys, Sealed} from '../keys/types';
@@ -43,7 +44,7 @@ export function detailsOf({result, action}: CheckEvent): AlertDetails {
     .flatMap(({subject}) => ifItFits(subject)?.value ?? []);
   return {
     sender: ifItFits(sender?.subject),
-    domains: [...new Set(worstFirst)].slice(0, MAX_DOMAINS),
+    domains: unique(worstFirst).slice(0, MAX_DOMAINS),
     target: ifItFits(target),
     reasons,
     action,

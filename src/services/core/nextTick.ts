@@ -1,9 +1,10 @@
 import type {Clock} from '../../ports/Clock';
+import {pause} from './pause';
 
 /**
  * Firebase is slow to start, so work that needs it waits for this: a call that
  * woke the app is answered first.
  */
 export function nextTick(clock: Clock): Promise<void> {
-  return new Promise(resolve => clock.after(0, resolve));
+  return pause(clock, 0);
 }

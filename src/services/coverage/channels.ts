@@ -8,6 +8,7 @@ import type {
 } from '@kithbell/contract/vocabulary';
 import {CAPABILITIES} from '../../domain/capabilities';
 import type {PermissionKind, PhoneStatus} from '../../ports/Permissions';
+import {unique} from '../../domain/unique';
 import type {CoverageState, PermissionStep} from './types';
 
 /** What a phone is meant to do. */
@@ -35,7 +36,7 @@ export function permissionsNeeded(
   const {channels, kid} = CAPABILITIES[platform];
   const forChild =
     mode === 'kid' && channel !== 'web' ? kid[channel].needs : [];
-  return [...new Set([...channels[channel].needs, ...forChild])];
+  return unique([...channels[channel].needs, ...forChild]);
 }
 
 function channelStatus(

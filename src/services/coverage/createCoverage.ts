@@ -3,6 +3,7 @@ import {MINUTE} from '@kithbell/contract/time';
 import type {Mode} from '@kithbell/contract/vocabulary';
 import {createStore} from 'zustand/vanilla';
 import type {PermissionKind} from '../../ports/Permissions';
+import {unique} from '../../domain/unique';
 import {arrayOf, isString} from '../core/guards';
 import {oneAtATime} from '../core/oneAtATime';
 import {thisDevice} from '../family/thisDevice';
@@ -136,7 +137,7 @@ export function createCoverage(
       background.askAgain();
       await setSkipped(skipped.filter(other => other !== kind));
     },
-    skip: kind => setSkipped([...new Set([...skipped, kind])]),
+    skip: kind => setSkipped(unique([...skipped, kind])),
     async openSettings(kind) {
       await permissions.openSettings(kind);
       await restartAndInspect();

@@ -1,3 +1,4 @@
+import {unique} from '../../domain/unique';
 import {arrayOf, isNumber, isString, recordOf, shapeOf} from '../core/guards';
 
 export interface PhoneIdentity {
@@ -142,7 +143,7 @@ export function merged(ring: Keyring, other: Keyring): Keyring {
       keys: {...keysUpTo(other.newest.version, other), ...ring.keys},
       newest:
         other.newest.version > ring.newest.version ? other.newest : ring.newest,
-      removed: [...new Set([...ring.removed, ...other.removed])],
+      removed: unique([...ring.removed, ...other.removed]),
       admin: other.admin.term > ring.admin.term ? other.admin : ring.admin,
     },
     other.pins,

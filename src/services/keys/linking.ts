@@ -1,6 +1,7 @@
 import {isRefusal, Refusal} from '@kithbell/contract/errors';
 import type {Link, LinkMessage} from '@kithbell/contract/keys';
 import {createStore} from 'zustand/vanilla';
+import {unique} from '../../domain/unique';
 import {untilDone} from '../core/keepTrying';
 import type {Watched} from '../core/types';
 import {createAttempt, type Attempt} from './attempt';
@@ -82,7 +83,7 @@ export function createLinking(context: KeysContext, upkeep: Upkeep): Linking {
   const run = untilDone(lifetime, async () => {
     await vault.read();
     const relayed = relay.state.getState().links?.keys() ?? [];
-    const work = [...new Set([...attempts.keys(), ...relayed])].map(attend);
+    const work = unique([...attempts.keys(), ...relayed]).map(attend);
     await Promise.allSettled(work);
     await Promise.all(work);
   });

@@ -7,6 +7,7 @@ import {
 } from '../../domain/senders';
 import {warns} from '../../domain/verdicts';
 import type {ScreeningHandlers} from '../../ports/Screening';
+import {pause} from '../core/pause';
 import type {Outcome} from './outcomes';
 import type {Path} from './path';
 import {regionsOrSetting} from './regions';
@@ -84,9 +85,7 @@ export function createTextScreen(path: Path): ScreeningHandlers['onText'] {
     if (!twin) {
       twins.expect(arrival, message);
       if (sender.is === 'named') {
-        await new Promise<void>(done =>
-          core.ports.clock.after(WAIT_FOR_SMS_MS, done),
-        );
+        await pause(core.ports.clock, WAIT_FOR_SMS_MS);
       }
     }
     const tellsMore =

@@ -1,3 +1,4 @@
+import {pause} from '../core/pause';
 import {oneAtATime} from '../core/oneAtATime';
 import type {Core} from '../core/types';
 
@@ -17,9 +18,7 @@ export function upkeep(
     if (!gathering) {
       gathering = true;
       lifetime.run(async () => {
-        await new Promise<void>(done =>
-          ports.clock.after(GATHER_CHANGES_MS, done),
-        );
+        await pause(ports.clock, GATHER_CHANGES_MS);
         gathering = false;
         await run();
       });
