@@ -1,5 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 import type {Ports} from '../ports/Ports';
+import {answerWaitingCall} from './core/answerWaitingCall';
 import {createCore, type CoreControls} from './core/createCore';
 import {erasePhone, wasEraseInterrupted} from './core/erasePhone';
 import type {Service, Watched, WipeReason} from './core/types';
@@ -34,15 +35,20 @@ export function startRuntime(ports: Ports): Runtime {
     current = controls;
     const services = createServices(controls.core);
     const {core, ...others} = services;
+    const {lifetime} = core;
     const all: Service[] = Object.values(others);
 
     await controls.load();
     for (const service of all) {
       await service.load?.();
     }
-    core.lifetime.onEnd(ports.screening.attach(services.protection.handlers));
-    all.forEach(service => service.start?.());
-    controls.start();
+    lifetime.run(async () => {
+      // Starting loads Firebase, which would hold the answer up.
+      await answerWaitingCall(core, services.protection.handlers);
+      for (const service of [...all, controls]) {
+        lifetime.run(() => service.start?.());
+      }
+    });
     state.setState({status: 'ready', services, wipedBecause}, true);
   }
 

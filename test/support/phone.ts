@@ -67,6 +67,14 @@ export async function startPhone(
     },
   });
 
+  let firebaseUses = 0;
+  function counted<Part>(get: () => Part) {
+    return () => {
+      firebaseUses++;
+      return get();
+    };
+  }
+
   function powerOn() {
     let off = false;
     const writeFails = () => off || Boolean(faults.storageWriteFails?.());
@@ -74,6 +82,8 @@ export async function startPhone(
       ...device.ports,
       backend: {
         ...backend,
+        auth: counted(backend.auth),
+        firestore: counted(backend.firestore),
         fetch: faultyFetch(
           call => (off ? 'loseRequest' : faults.network?.(call)),
           sent,
@@ -118,6 +128,7 @@ export async function startPhone(
     /** Every call that left the phone, and every notification that it showed. */
     sent,
     shown,
+    firebaseUses: () => firebaseUses,
     get runtime() {
       return app.runtime;
     },

@@ -118,8 +118,7 @@ export function createAlerts(
       if (ports.push) {
         lifetime.onEnd(ports.push.onMessage(() => lifetime.run(refresh)));
       }
-      // A call that woke the app is answered before Firebase starts.
-      lifetime.after(0, beginListening);
+      beginListening();
     },
     raise: (kind, event) =>
       sender.raise({

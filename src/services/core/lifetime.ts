@@ -1,7 +1,6 @@
 import {isRefusal} from '@kithbell/contract/errors';
 import {shallow} from 'zustand/vanilla/shallow';
 import type {Clock} from '../../ports/Clock';
-import {nextTick} from './nextTick';
 import type {Lifetime} from './types';
 
 export interface LifetimeControls extends Lifetime {
@@ -101,11 +100,7 @@ export function createLifetime(clock: Clock): LifetimeControls {
       return () => wakeWork.delete(work);
     },
     wake() {
-      run(async () => {
-        // Services start Firebase a tick late, so that a ringing call is answered first.
-        await nextTick(clock);
-        [...wakeWork].forEach(run);
-      });
+      [...wakeWork].forEach(run);
       return settled();
     },
     end() {

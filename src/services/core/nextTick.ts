@@ -1,10 +1,7 @@
 import type {Clock} from '../../ports/Clock';
 import {pause} from './pause';
 
-/**
- * Firebase is slow to start, so work that needs it waits for this: a call that
- * woke the app is answered first.
- */
+/** Work that follows a check waits for this, so that the platform has its answer first. */
 export function nextTick(clock: Clock): Promise<void> {
   return pause(clock, 0);
 }

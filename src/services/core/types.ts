@@ -15,7 +15,7 @@ export type Watched<State> = Pick<
 export interface Service {
   /** Reads the phone's storage and nothing else: a ringing call waits for it. */
   load?(): Promise<void>;
-  /** Begins listeners and timers. */
+  /** Begins listeners and timers, and may load Firebase. Calls and screens can use the service before it. */
   start?(): void;
 }
 

@@ -4,7 +4,6 @@ import {HOUR} from '@kithbell/contract/time';
 import type {Instant} from '@kithbell/contract/vocabulary';
 import {shallow} from 'zustand/vanilla/shallow';
 import {keepTrying} from '../core/keepTrying';
-import {nextTick} from '../core/nextTick';
 import {thisDevice} from '../family/thisDevice';
 import type {Needs} from '../Services';
 
@@ -42,7 +41,6 @@ export function createHealthReporter(
   }
 
   return keepTrying(lifetime, async () => {
-    await nextTick(core.ports.clock);
     const report = await read();
     const device = thisDevice({core, family});
     if (!device || !core.ports.network.isOnline() || isKnown(report, device)) {

@@ -144,8 +144,8 @@ export function createHouseholdSync(
     start() {
       lifetime.onWake(catchUp);
       lifetime.onEnd(session.state.subscribe(onSessionChange));
-      lifetime.onEnd(network.onChange(() => lifetime.after(0, reconnect)));
-      lifetime.after(0, followHousehold);
+      lifetime.onEnd(network.onChange(() => lifetime.run(reconnect)));
+      followHousehold();
     },
   };
 }

@@ -34,7 +34,10 @@ export function shareLocale(
       .catch(() => undefined);
   }
 
-  const sendSoon = (): (() => void) => lifetime.after(0, send);
-  lifetime.follow(settings.state, ({language}) => language, sendSoon);
-  lifetime.onWake(sendSoon);
+  lifetime.follow(
+    settings.state,
+    ({language}) => language,
+    () => lifetime.run(send),
+  );
+  lifetime.onWake(send);
 }

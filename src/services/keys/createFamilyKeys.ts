@@ -107,7 +107,7 @@ export function createFamilyKeys({
     start() {
       lifetime.onEnd(vault.state.subscribe(refresh));
       lifetime.onEnd(linking.state.subscribe(refresh));
-      lifetime.after(0, connect);
+      connect();
     },
     async seal(documentId, value) {
       // Secrets that cannot be read just now count as missing, so that an alert still goes.

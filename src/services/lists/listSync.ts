@@ -25,7 +25,6 @@ export function createListSync(
   const {core, family, keys} = services;
   const {lifetime} = core;
   const awaited = new Map<string, RefusalCode | null>();
-  let started = false;
   let resealedVersion = 0;
 
   const push = (): Promise<void> =>
@@ -35,8 +34,7 @@ export function createListSync(
       }
     });
 
-  const isActive = (): boolean =>
-    started && family.state.getState().phase === 'active';
+  const isActive = (): boolean => family.state.getState().phase === 'active';
 
   // In turn, so that an older page of changes never undoes a newer edit.
   const exchange = keepTrying(lifetime, async () => {
@@ -93,11 +91,7 @@ export function createListSync(
   return {
     start() {
       lifetime.onWake(syncAll);
-      // A call that woke the app is answered before Firebase starts.
-      lifetime.after(0, () => {
-        started = true;
-        begin();
-      });
+      begin();
     },
     send: () => lifetime.run(exchange),
     async confirm(changed) {

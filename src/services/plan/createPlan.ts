@@ -80,12 +80,10 @@ export function createPlan(needs: Needs<'family' | 'settings'>): Plan {
     },
     start() {
       receipts.start();
-      lifetime.after(0, () =>
-        lifetime.follow(
-          family.state,
-          ({phase, household}) => phase === 'active' && household.family.id,
-          familyId => (familyId ? listen(familyId) : undefined),
-        ),
+      lifetime.follow(
+        family.state,
+        ({phase, household}) => phase === 'active' && household.family.id,
+        familyId => (familyId ? listen(familyId) : undefined),
       );
     },
   };

@@ -92,12 +92,9 @@ export function createSession({core}: Needs): Session {
       state.setState({account: (await data.read(KEY, isAccount)) ?? null});
     },
     start() {
-      lifetime.after(0, () =>
-        lifetime.onEnd(
-          ports.backend
-            .auth()
-            .onAuthStateChanged(user => lifetime.run(() => reconcile(user))),
-        ),
+      const auth = ports.backend.auth();
+      lifetime.onEnd(
+        auth.onAuthStateChanged(user => lifetime.run(() => reconcile(user))),
       );
     },
     async signIn() {
