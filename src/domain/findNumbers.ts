@@ -2,11 +2,27 @@ import {digitsOf} from './characters';
 import {lacksLeadingZero, validNumber} from './numbers';
 import {unique} from './unique';
 
+export interface FoundNumbers {
+  /** In E.164. */
+  numbers: string[];
+  /** The readings of digits that are a different number in each region. */
+  guesses: string[];
+  /** The tries ran out, so a number may have been missed. */
+  tooManyDigits: boolean;
+}
+
+interface Tries {
+  left: number;
+}
+
 const MIN_DIGITS = 7;
 /** Fifteen digits, after a prefix for dialling abroad. */
 const MAX_DIGITS = 17;
 const MAX_GROUPS = 7;
 const CONTEXT_LENGTH = 40;
+/** Parsing a number is slow, and a table of figures can be cut into thousands of them. */
+const CHARACTERS_PER_TRY = MIN_DIGITS + 1;
+const MIN_TRIES = 250;
 
 const DIGIT_RUN = /(?:\(?\+ ?)?\(?\d(?:[ \t()./·•_-]{0,3}\d)*/g;
 const DATE_OR_AMOUNT =
@@ -31,7 +47,7 @@ function isSomethingElse(before: string, after: string): boolean {
   );
 }
 
-function numberIn(written: string, region: string): string | null {
+function dialledIn(written: string): string | null {
   const digits = digitsOf(written);
   if (
     digits.length < MIN_DIGITS ||
@@ -41,26 +57,43 @@ function numberIn(written: string, region: string): string | null {
   ) {
     return null;
   }
-  const valid = validNumber(
-    written.includes('+') ? `+${digits}` : digits,
-    region,
-  );
-  return valid && !lacksLeadingZero(valid, digits) ? valid.number : null;
+  return written.includes('+') ? `+${digits}` : digits;
+}
+
+function numberIn(
+  written: string,
+  region: string,
+  tries: Tries,
+): string | null {
+  const dialled = dialledIn(written);
+  if (dialled === null) {
+    return null;
+  }
+  tries.left -= 1;
+  const valid = validNumber(dialled, region);
+  return valid && !lacksLeadingZero(valid, dialled) ? valid.number : null;
 }
 
 /** A run of digit groups can hold several numbers, or one beside a time or a count. */
-function numbersInRun(run: string, region: string): string[] {
-  const groups = run.split(/\s+|\/(?=[\d(][\d()-]{8})/);
+function numbersInRun(
+  groups: readonly string[],
+  region: string,
+  tries: Tries,
+): string[] {
   const numbers: string[] = [];
   let lastEnd = 0;
-  for (let start = 0; start < groups.length; start += 1) {
+  for (let start = 0; start < groups.length && tries.left >= 0; start += 1) {
     const standsOut = /^\(|.{7}/.test(groups[start] ?? '');
     if (start < lastEnd || (start > lastEnd + 1 && !standsOut)) {
       continue;
     }
     const furthest = Math.min(groups.length, start + MAX_GROUPS);
     for (let end = furthest; end > start && lastEnd <= start; end -= 1) {
-      const number = numberIn(groups.slice(start, end).join(' '), region);
+      const number = numberIn(
+        groups.slice(start, end).join(' '),
+        region,
+        tries,
+      );
       if (number) {
         numbers.push(number);
         lastEnd = end;
@@ -70,14 +103,8 @@ function numbersInRun(run: string, region: string): string[] {
   return numbers;
 }
 
-/**
- * The phone numbers in plain prose, in E.164, without its codes, dates and
- * order numbers. Digits that read differently in each region give `guesses`.
- */
-export function findNumbers(
-  prose: string,
-  regions: readonly string[],
-): {numbers: string[]; guesses: string[]} {
+/** Each run of digits that may hold a phone number, as its groups. */
+function runsIn(prose: string): string[][] {
   const runs = [...prose.matchAll(DIGIT_RUN)]
     .filter(({0: run, index = 0}) => {
       const end = index + run.length;
@@ -91,13 +118,32 @@ export function findNumbers(
       );
     })
     .map(([run]) => run);
+  return unique(runs).map(run => run.split(/\s+|\/(?=[\d(][\d()-]{8})/));
+}
+
+/** The phone numbers in plain prose, without its codes, dates and order numbers. */
+export function findNumbers(
+  prose: string,
+  regions: readonly string[],
+): FoundNumbers {
+  const runs = runsIn(prose);
+  const tries = {left: Math.max(MIN_TRIES, prose.length / CHARACTERS_PER_TRY)};
+  // The plainest go first, so that padding with figures does not hide a number.
+  const readings = new Map(
+    [...runs]
+      .sort((one, other) => one.length - other.length)
+      .map(run => [
+        run,
+        regions.map(region => numbersInRun(run, region, tries)),
+      ]),
+  );
   const numbers: string[] = [];
   const guesses: string[] = [];
-  for (const run of unique(runs)) {
-    const byRegion = regions.map(region => numbersInRun(run, region));
+  for (const run of runs) {
+    const byRegion = readings.get(run) ?? [];
     const all = unique(byRegion.flat());
     const agreed = byRegion.some(found => found.length >= all.length);
     (agreed ? numbers : guesses).push(...all);
   }
-  return {numbers: unique(numbers), guesses};
+  return {numbers: unique(numbers), guesses, tooManyDigits: tries.left < 0};
 }

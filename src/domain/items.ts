@@ -21,6 +21,8 @@ export interface Item {
   /** Never looked up or scored: they count only when this phone already knows them as scams. */
   mentions: Subject[];
   wording: string | null;
+  /** Some of its digits were left unread. */
+  tooManyDigits: boolean;
 }
 
 const NOTHING = {
@@ -29,6 +31,7 @@ const NOTHING = {
   numbers: [],
   mentions: [],
   wording: null,
+  tooManyDigits: false,
 };
 
 function withCarried(links: readonly Link[]): ItemLink[] {
@@ -64,7 +67,7 @@ export function textItem(
   regions: readonly string[],
 ): Item {
   const {links, mentions, prose} = findLinks(wording);
-  const {numbers, guesses} = findNumbers(prose, regions);
+  const {numbers, guesses, tooManyDigits} = findNumbers(prose, regions);
   return {
     kind: 'text',
     sender,
@@ -72,6 +75,7 @@ export function textItem(
     numbers: numbers.map(numberSubject),
     mentions: [...mentions, ...guesses.map(numberSubject)],
     wording,
+    tooManyDigits,
   };
 }
 

@@ -61,7 +61,10 @@ function isVouchedFor(parts: readonly PartResult[]): boolean {
 function overallVerdict(item: Item, parts: readonly PartResult[]): Verdict {
   const subjects = parts.filter(part => part.role !== 'wording');
   const allSafe =
-    subjects.length > 0 && subjects.every(isSafe) && item.mentions.length === 0;
+    subjects.length > 0 &&
+    subjects.every(isSafe) &&
+    item.mentions.length === 0 &&
+    !item.tooManyDigits;
   return (
     worstFirst(parts).find(warns)?.verdict ?? (allSafe ? 'safe' : 'unknown')
   );
@@ -114,7 +117,9 @@ export function judge(
     reasons: found.concat(
       codesWhere<ReasonCode>({
         impersonation: realContact,
-        noWarningSigns: found.length === 0 && !realContact,
+        tooManyDigits: item.tooManyDigits,
+        noWarningSigns:
+          found.length === 0 && !realContact && !item.tooManyDigits,
       }),
     ),
   };

@@ -57,6 +57,7 @@ export type ReasonCode =
   | 'impersonation'
   | 'hiddenCaller'
   | 'ambiguousNumber'
+  | 'tooManyDigits'
   | 'nameOnly'
   | 'notTrusted'
   | 'emergencyWindow'
