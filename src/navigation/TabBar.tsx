@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
-import {Platform, View} from 'react-native';
+import {Platform, useWindowDimensions, View} from 'react-native';
 import {useStore} from 'zustand';
 import {Icon, Text, Touchable, type IconName} from '../shared/components';
 import {useServices} from '../shared/hooks';
-import {makeStyles, radius, space} from '../shared/theme';
+import {makeStyles, MAX_TEXT_SCALE, radius, space} from '../shared/theme';
 import type {TabParams} from './routes';
 
 const ICONS: Record<keyof TabParams, IconName> = {
@@ -17,6 +17,8 @@ const ICONS: Record<keyof TabParams, IconName> = {
   More: 'more',
 };
 const MAX_BADGE = 99;
+/** The width that the five longest labels take side by side, at the usual text size. */
+const LABELS_WIDTH = 212;
 // iOS has no trait for a single tab, and VoiceOver would read it as plain text.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
@@ -28,6 +30,8 @@ export function TabBar({
   const {t} = useTranslation();
   const styles = useStyles();
   const unread = useStore(useServices().alerts.state, inbox => inbox.unread);
+  const {width} = useWindowDimensions();
+  const labelScale = Math.min(width / LABELS_WIDTH, MAX_TEXT_SCALE);
   return (
     <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
       {state.routes.map((route, index) => {
@@ -44,17 +48,27 @@ export function TabBar({
             aria-label={
               count > 0 ? t('common.tabs.unread', {label, count}) : label
             }
-            onPress={() => navigation.navigate(name)}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
+            onPress={() => {
+              // The tab that is already open answers this by scrolling to its top.
+              navigation.emit({
+                type: 'tabPress',
+                target: route.key,
+                canPreventDefault: true,
+              });
+              navigation.navigate(name);
+            }}
             style={styles.tab}>
             <View style={[styles.pill, selected && styles.selected]}>
               <Icon name={ICONS[name]} color={color} />
             </View>
-            <Text variant="tab" color={color} center>
+            <Text variant="tab" color={color} maxScale={labelScale} center>
               {label}
             </Text>
             {count > 0 && (
               <View style={styles.badge}>
-                <Text variant="tab" color="onAccent">
+                <Text variant="tab" color="onAccent" maxScale={1.25}>
                   {count > MAX_BADGE ? `${MAX_BADGE}+` : count}
                 </Text>
               </View>
@@ -73,9 +87,15 @@ const useStyles = makeStyles(colors => ({
     borderTopColor: colors.border,
     backgroundColor: colors.page,
   },
-  tab: {flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6},
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 6,
+  },
   pill: {
-    paddingHorizontal: 14,
+    paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: radius.lg,
   },

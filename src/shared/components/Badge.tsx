@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {radius, space, useColors, type Tone} from '../theme';
+import {radius, space, useColors, useTextScale, type Tone} from '../theme';
 import type {IconName} from './glyphs';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -17,9 +17,10 @@ export function Badge({
   icon,
 }: BadgeProps): ReactElement {
   const colors = useColors();
+  const iconSize = 15 * useTextScale();
   return (
     <View style={[styles.badge, {backgroundColor: colors[`${tone}Tint`]}]}>
-      {icon && <Icon name={icon} color={tone} size={15} />}
+      {icon && <Icon name={icon} color={tone} size={iconSize} />}
       <Text variant="tag" color={tone}>
         {label}
       </Text>

@@ -1,14 +1,18 @@
-import type {ReactElement, ReactNode} from 'react';
-import {FlashList, type FlashListProps} from '@shopify/flash-list';
+import {useRef, type ReactElement, type ReactNode} from 'react';
+import {useScrollToTop} from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../theme';
 import {ScreenFrame, type ScreenFrameProps} from './ScreenFrame';
 import {Stack} from './Stack';
-import {useScrolled} from './useScrolled';
 
 interface Props<Item>
   extends
-    Omit<ScreenFrameProps, 'children'>,
+    Pick<ScreenFrameProps, 'title' | 'footer'>,
     Pick<
       FlashListProps<Item>,
       'onEndReached' | 'getItemType' | 'ListFooterComponent'
@@ -27,8 +31,6 @@ const SHOW_NEW_ITEMS = {disabled: true};
 
 export function ListScreen<Item>({
   title,
-  leading,
-  action,
   footer,
   items,
   keyOf,
@@ -37,30 +39,35 @@ export function ListScreen<Item>({
   empty,
   ...list
 }: Props<Item>): ReactElement {
-  const [scrolled, onScroll] = useScrolled();
+  const scroll = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(scroll);
   return (
-    <ScreenFrame
-      title={title}
-      leading={leading}
-      action={action}
-      footer={footer}
-      scrolled={scrolled}>
-      <FlashList
-        {...list}
-        data={items}
-        onScroll={onScroll}
-        keyExtractor={keyOf}
-        renderItem={({item}) => (
-          <View style={styles.item}>{renderItem(item)}</View>
-        )}
-        ListHeaderComponent={
-          header ? <Stack style={styles.header}>{header}</Stack> : null
-        }
-        ListEmptyComponent={empty}
-        maintainVisibleContentPosition={SHOW_NEW_ITEMS}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      />
+    <ScreenFrame title={title} footer={footer}>
+      {({heading, onScroll}) => (
+        <FlashList
+          {...list}
+          ref={scroll}
+          tabIndex={0}
+          data={items}
+          onScroll={onScroll}
+          keyExtractor={keyOf}
+          renderItem={({item}) => (
+            <View style={styles.item}>{renderItem(item)}</View>
+          )}
+          ListHeaderComponent={
+            heading || header ? (
+              <Stack style={styles.header}>
+                {heading}
+                {header}
+              </Stack>
+            ) : null
+          }
+          ListEmptyComponent={empty}
+          maintainVisibleContentPosition={SHOW_NEW_ITEMS}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        />
+      )}
     </ScreenFrame>
   );
 }

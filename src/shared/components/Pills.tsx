@@ -42,7 +42,6 @@ export function Pills<Value extends string>({
 
 const useStyles = makeStyles(colors => ({
   pill: {
-    flexGrow: 1,
     justifyContent: 'center',
     maxWidth: '100%',
     paddingHorizontal: space.md,

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {space, useFontSize, type Palette} from '../theme';
+import {space, typography, useTextScale, type Palette} from '../theme';
 import type {IconName} from './glyphs';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -19,7 +19,7 @@ export function Point({
   variant = 'body',
   children,
 }: Props): ReactElement {
-  const {lineHeight} = useFontSize(variant);
+  const lineHeight = typography[variant].lineHeight * useTextScale();
   return (
     <View style={styles.point}>
       <View style={[styles.bullet, {minHeight: lineHeight}]}>

@@ -1,27 +1,33 @@
-import type {ReactElement, Ref} from 'react';
+import {useRef, type ReactElement, type ReactNode, type RefObject} from 'react';
+import {useScrollToTop} from '@react-navigation/native';
 import {ScrollView, StyleSheet} from 'react-native';
 import {space} from '../theme';
 import {ScreenFrame, type ScreenFrameProps} from './ScreenFrame';
-import {useScrolled} from './useScrolled';
 
 interface Props extends ScreenFrameProps {
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
+  children: ReactNode;
 }
 
 /** A scrolling screen whose children stand 16 points apart. */
 export function Screen({children, scrollRef, ...frame}: Props): ReactElement {
-  const [scrolled, onScroll] = useScrolled();
+  const ownRef = useRef<ScrollView>(null);
+  const scroll = scrollRef ?? ownRef;
+  useScrollToTop(scroll);
   return (
-    <ScreenFrame {...frame} scrolled={scrolled}>
-      <ScrollView
-        ref={scrollRef}
-        tabIndex={0}
-        onScroll={onScroll}
-        scrollEventThrottle={100}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
+    <ScreenFrame {...frame}>
+      {({heading, onScroll}) => (
+        <ScrollView
+          ref={scroll}
+          tabIndex={0}
+          onScroll={onScroll}
+          scrollEventThrottle={100}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}>
+          {heading}
+          {children}
+        </ScrollView>
+      )}
     </ScreenFrame>
   );
 }

@@ -1,4 +1,4 @@
-import {useContext, type ReactElement, type ReactNode} from 'react';
+import {useContext, useState, type ReactElement, type ReactNode} from 'react';
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {
   useNavigation,
@@ -6,33 +6,44 @@ import {
   useRoute,
 } from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, View} from 'react-native';
+import {KeyboardAvoidingView, View, type ScrollViewProps} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {makeStyles, MAX_CONTENT_WIDTH, space, TOUCH_TARGET} from '../theme';
+import {
+  makeStyles,
+  MAX_CONTENT_WIDTH,
+  space,
+  TOUCH_TARGET,
+  useLargeText,
+} from '../theme';
 import {IconButton} from './IconButton';
 import {SaveWarning} from './SaveWarning';
+import {Stack} from './Stack';
 import {Text} from './Text';
 
 export interface ScreenFrameProps {
   title: string;
-  /** Before the title, on a screen with nothing to go back to. */
+  /** A picture before the title, left out when large text needs the width. */
   leading?: ReactNode;
-  /** After the title, usually an IconButton. */
-  action?: ReactNode;
   /** Stays under the content and above the keyboard. Keep it to one button. */
   footer?: ReactNode;
-  children: ReactNode;
+}
+
+interface Props extends ScreenFrameProps {
+  /** Draws the part that scrolls, starting with `heading`. */
+  children: (scrolling: {
+    /** The title, when large text makes it too tall to stay in the header. */
+    heading: ReactElement | null;
+    onScroll: ScrollViewProps['onScroll'];
+  }) => ReactElement;
 }
 
 /** Safe areas, the keyboard, the header and the footer of every screen. */
 export function ScreenFrame({
   title,
   leading,
-  action,
   footer,
   children,
-  scrolled,
-}: ScreenFrameProps & {scrolled: boolean}): ReactElement {
+}: Props): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -40,6 +51,14 @@ export function ScreenFrame({
   const {key} = useRoute();
   const isFirst = useNavigationState(state => state.routes[0]?.key === key);
   const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const canGoBack = !inTabs && !isFirst;
+  const largeText = useLargeText();
+  const [scrolled, setScrolled] = useState(false);
+  const heading = (
+    <Text variant="title" role="heading">
+      {title}
+    </Text>
+  );
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -51,9 +70,7 @@ export function ScreenFrame({
       <View role="main" style={[styles.column, safeArea]}>
         <SaveWarning />
         <View style={[styles.header, scrolled && styles.edged]}>
-          {inTabs || isFirst ? (
-            leading
-          ) : (
+          {canGoBack && (
             <View style={styles.back}>
               <IconButton
                 icon="back"
@@ -62,12 +79,18 @@ export function ScreenFrame({
               />
             </View>
           )}
-          <Text variant="title" role="heading" style={styles.title}>
-            {title}
-          </Text>
-          {action}
+          {!largeText && (
+            <Stack row grow style={styles.title}>
+              {leading}
+              {heading}
+            </Stack>
+          )}
         </View>
-        {children}
+        {children({
+          heading: largeText ? heading : null,
+          onScroll: ({nativeEvent}) =>
+            setScrolled(nativeEvent.contentOffset.y > 0),
+        })}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </KeyboardAvoidingView>
@@ -86,7 +109,6 @@ const useStyles = makeStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    minHeight: TOUCH_TARGET + space.lg,
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
     borderBottomWidth: 1,
@@ -94,7 +116,7 @@ const useStyles = makeStyles(colors => ({
   },
   edged: {borderBottomColor: colors.border},
   back: {marginHorizontal: -space.md},
-  title: {flex: 1},
+  title: {minHeight: TOUCH_TARGET + space.sm},
   footer: {
     gap: space.sm,
     paddingHorizontal: space.lg,

@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -9,7 +9,13 @@ import {
   View,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {makeStyles, MAX_CONTENT_WIDTH, radius, space} from '../theme';
+import {
+  makeStyles,
+  MAX_CONTENT_WIDTH,
+  radius,
+  space,
+  useLargeText,
+} from '../theme';
 import {Appear} from './Appear';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
@@ -19,6 +25,24 @@ interface Props {
   title: string;
   onClose: () => void;
   children: ReactNode;
+}
+
+const DOUBLE_TAP_MS = 400;
+
+/** Takes the second tap of a double tap, which would answer or close the sheet unread. */
+function DoubleTapShield(): ReactElement | null {
+  const styles = useStyles();
+  const [raised, setRaised] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setRaised(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return raised ? (
+    <View
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, styles.shield]}
+    />
+  ) : null;
 }
 
 /** Rises from the bottom. iOS shows one at a time, so close one before opening the next. */
@@ -31,6 +55,7 @@ export function Sheet({
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const largeText = useLargeText();
   if (!visible) {
     return null;
   }
@@ -53,7 +78,7 @@ export function Sheet({
             ]}>
             <View style={styles.header}>
               <Text
-                variant="figure"
+                variant={largeText ? 'heading' : 'figure'}
                 role="heading"
                 aria-level={2}
                 style={styles.title}>
@@ -74,6 +99,7 @@ export function Sheet({
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
+        <DoubleTapShield />
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -94,6 +120,7 @@ const useStyles = makeStyles(colors => ({
     borderTopRightRadius: radius.xl,
     backgroundColor: colors.page,
   },
+  shield: {zIndex: 2},
   content: {gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.md},
   header: {
     flexDirection: 'row',

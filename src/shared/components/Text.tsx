@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, Text as NativeText, type TextProps} from 'react-native';
 import {
-  MAX_TEXT_SCALE,
+  maxTextScale,
   typography,
   useColors,
   useFontSize,
@@ -13,6 +13,8 @@ interface Props extends TextProps {
   variant?: TextVariant;
   color?: keyof Palette;
   center?: boolean;
+  /** How far it follows the system's text size. */
+  maxScale?: number;
 }
 
 const DEFAULT_COLOR: Record<TextVariant, keyof Palette> = {
@@ -28,24 +30,15 @@ const DEFAULT_COLOR: Record<TextVariant, keyof Palette> = {
   tab: 'secondary',
 };
 
-// As on both platforms, large styles grow less, so that a word still fits a line.
-const MAX_SCALE: Partial<Record<TextVariant, number>> = {
-  display: 1.25,
-  title: 1.4,
-  figure: 1.6,
-  heading: 1.9,
-  tab: 1.1,
-};
-
 export function Text({
   variant = 'body',
   color = DEFAULT_COLOR[variant],
   center = false,
+  maxScale = maxTextScale(variant),
   style,
   ...rest
 }: Props): ReactElement {
   const colors = useColors();
-  const maxScale = MAX_SCALE[variant] ?? MAX_TEXT_SCALE;
   const size = useFontSize(variant, maxScale);
   return (
     <NativeText

@@ -18,8 +18,8 @@ export const MAX_TEXT_SCALE = 2;
 
 export const typography = {
   display: {fontSize: 32, lineHeight: 38, fontWeight: '800'},
-  title: {fontSize: 26, lineHeight: 32, fontWeight: '800'},
-  figure: {fontSize: 22, lineHeight: 28, fontWeight: '800'},
+  title: {fontSize: 24, lineHeight: 29, fontWeight: '800'},
+  figure: {fontSize: 21, lineHeight: 26, fontWeight: '800'},
   heading: {fontSize: 18, lineHeight: 24, fontWeight: '700'},
   strong: {fontSize: 17, lineHeight: 23, fontWeight: '700'},
   body: {fontSize: 17, lineHeight: 24, fontWeight: '400'},

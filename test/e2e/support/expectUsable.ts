@@ -25,9 +25,29 @@ function layoutFaults(body: HTMLElement) {
     });
 }
 
+/** Words that the browser had to split over two lines. Addresses and the like may split. */
+function brokenWords(body: HTMLElement) {
+  const broken: string[] = [];
+  const texts = document.createTreeWalker(body, NodeFilter.SHOW_TEXT);
+  const range = document.createRange();
+  for (let text = texts.nextNode(); text; text = texts.nextNode()) {
+    for (const word of text.textContent!.matchAll(
+      /(?<=^|\s)[¿¡]?\p{L}+[.,:?!]?(?=\s|$)/gu,
+    )) {
+      range.setStart(text, word.index);
+      range.setEnd(text, word.index + word[0].length);
+      if (range.getClientRects().length > 1) {
+        broken.push(`split over two lines: ${word[0]}`);
+      }
+    }
+  }
+  return broken;
+}
+
 export const usabilityFaults = async (phone: PreviewPhone) => [
   ...(await phone.accessibilityFaults()),
   ...(await phone.app.locator('body').evaluate(layoutFaults)),
+  ...(await phone.app.locator('body').evaluate(brokenWords)),
 ];
 
 /** The screen that is showing passes axe, fits the phone's width and has thumb-sized controls. */
