@@ -26,6 +26,7 @@ export function SetupScreen(): ReactElement {
   const {coverage, settings} = useServices();
   const steps = useStore(coverage.state, state => state.steps);
   const {next, moveOnFrom, scroll} = useNextStep(['notAsked', 'unknown']);
+  const finish = (): Promise<void> => settings.update({setupDone: true});
   useLinkingFirst();
 
   return (
@@ -33,14 +34,24 @@ export function SetupScreen(): ReactElement {
       title={t('coverage.title')}
       scrollRef={scroll}
       footer={
-        <ActionButton
-          variant={next ? 'quiet' : 'filled'}
-          label={t(next ? 'coverage.later' : 'coverage.finish')}
-          action={() => settings.update({setupDone: true})}
-        />
+        !next && (
+          <ActionButton
+            variant="filled"
+            label={t('coverage.finish')}
+            action={finish}
+          />
+        )
       }>
       {next ? (
-        <StepCard kind={next} onAnswered={moveOnFrom} />
+        <>
+          <StepCard kind={next} onAnswered={moveOnFrom} />
+          {/* In the footer, large text would leave this the only button in sight. */}
+          <ActionButton
+            variant="quiet"
+            label={t('coverage.later')}
+            action={finish}
+          />
+        </>
       ) : (
         <Text>{t('coverage.changeLater')}</Text>
       )}
