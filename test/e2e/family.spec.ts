@@ -80,7 +80,8 @@ test('the admin removes a phone and a member, and can leave only after handing o
   await expect(button(mom, /^Leave family/)).toBeHidden();
   await tap(mom, 'Back');
   await openMember(mom, 'Grandpa');
-  await tap(mom, 'Make Grandpa the admin');
+  // The second tap must neither answer the question nor close it.
+  await button(mom, 'Make Grandpa the admin').dblclick();
   await tap(mom, 'Make admin');
   await expect(button(mom, 'Remove member')).toBeHidden();
   await tap(mom, 'Back');
