@@ -1,25 +1,27 @@
 import type {ReactElement} from 'react';
 import {isAdminAbsent} from '@kithbell/contract/roster';
 import {useTranslation} from 'react-i18next';
-import {Notice, useConfirm} from '../../shared/components';
-import {useAction, useHousehold, useNow, useServices} from '../../shared/hooks';
+import {Notice} from '../../shared/components';
+import {
+  useConfirmedAction,
+  useHousehold,
+  useNow,
+  useServices,
+} from '../../shared/hooks';
 
 export function ClaimAdminNotice(): ReactElement | null {
   const {t} = useTranslation();
   const {family} = useServices();
   const household = useHousehold();
-  const confirm = useConfirm();
   const vacant = isAdminAbsent(household, useNow()) && !household.isAdmin;
-  const claim = useAction(async () => {
-    const agreed = await confirm({
+  const claim = useConfirmedAction(
+    {
       title: t('family.claim.confirmTitle'),
       message: t('family.claim.confirmMessage'),
       confirmLabel: t('family.claim.action'),
-    });
-    if (agreed) {
-      await family.claimAdmin();
-    }
-  });
+    },
+    () => family.claimAdmin(),
+  );
   return vacant && household.me.vouched ? (
     <Notice
       tone="warning"

@@ -3,16 +3,14 @@ import type {Member} from '@kithbell/contract/family';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {useAppNavigation} from '../../navigation/routes';
-import {
-  Row,
-  RowGroup,
-  Section,
-  useConfirm,
-  useToast,
-} from '../../shared/components';
+import {Row, RowGroup, Section, useToast} from '../../shared/components';
 import {LeaveFamilyRow} from '../../shared/family/LeaveFamilyRow';
 import {useStartAfresh} from '../../shared/family/useStartAfresh';
-import {useAction, useHousehold, useServices} from '../../shared/hooks';
+import {
+  useConfirmedAction,
+  useHousehold,
+  useServices,
+} from '../../shared/hooks';
 import type {PhoneHealth} from './memberHealth';
 
 interface Props {
@@ -59,20 +57,17 @@ function TransferRow({
   const {t} = useTranslation();
   const {keys} = useServices();
   const {linked} = useStore(keys.state);
-  const confirm = useConfirm();
   const bothLinked =
     linked && phones.some(({concerns}) => !concerns.includes('unlinked'));
-  const transfer = useAction(async () => {
-    const agreed = await confirm({
+  const transfer = useConfirmedAction(
+    {
       title: t('family.transfer.title', {name}),
       message: t('family.transfer.message', {name}),
       confirmLabel: t('family.transfer.yes'),
       destructive: true,
-    });
-    if (agreed) {
-      await keys.transferAdmin(id);
-    }
-  });
+    },
+    () => keys.transferAdmin(id),
+  );
   return (
     <Row
       icon="star"
@@ -91,23 +86,22 @@ function RemoveRow({
   const {t} = useTranslation();
   const {family} = useServices();
   const navigation = useAppNavigation();
-  const confirm = useConfirm();
   const toast = useToast();
-  const remove = useAction(async () => {
-    const agreed = await confirm({
+  const remove = useConfirmedAction(
+    {
       title: t('family.remove.title', {name}),
       message: t('family.remove.message', {name}),
       confirmLabel: t('common.remove'),
       destructive: true,
-    });
-    if (agreed) {
+    },
+    async () => {
       await family.removeMember(id);
       toast({message: t('family.remove.done', {name})});
       if (navigation.isFocused()) {
         navigation.goBack();
       }
-    }
-  });
+    },
+  );
   return (
     <Row
       icon="trash"

@@ -3,8 +3,12 @@ import type {Member} from '@kithbell/contract/family';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {useAppNavigation} from '../../navigation/routes';
-import {ActionButton, Button, Card, useConfirm} from '../../shared/components';
-import {useHousehold, useServices} from '../../shared/hooks';
+import {Button, Card} from '../../shared/components';
+import {
+  useConfirmedAction,
+  useHousehold,
+  useServices,
+} from '../../shared/hooks';
 import type {PhoneHealth} from './memberHealth';
 import {PhoneStatus} from './PhoneStatus';
 
@@ -19,25 +23,21 @@ export function PhoneCard({member, phone}: Props): ReactElement {
   const {navigate} = useAppNavigation();
   const {me, isAdmin} = useHousehold();
   const {linkableDeviceIds} = useStore(keys.state);
-  const confirm = useConfirm();
   const {id: deviceId, model} = phone.device;
   const isThisPhone = deviceId === core.identity.deviceId();
   const canLink = isThisPhone
     ? phone.concerns.includes('unlinked')
     : linkableDeviceIds.includes(deviceId);
   const canRemove = !isThisPhone && (isAdmin || member.id === me.id);
-
-  async function remove(): Promise<void> {
-    const agreed = await confirm({
+  const remove = useConfirmedAction(
+    {
       title: t('family.phone.removeTitle', {model}),
       message: t('family.phone.removeMessage'),
       confirmLabel: t('common.remove'),
       destructive: true,
-    });
-    if (agreed) {
-      await family.removePhone(deviceId);
-    }
-  }
+    },
+    () => family.removePhone(deviceId),
+  );
 
   return (
     <Card testID="phone">
@@ -59,10 +59,11 @@ export function PhoneCard({member, phone}: Props): ReactElement {
         />
       )}
       {canRemove && (
-        <ActionButton
+        <Button
           tone="danger"
           label={t('family.phone.remove')}
-          action={remove}
+          busy={remove.busy}
+          onPress={remove.run}
         />
       )}
     </Card>

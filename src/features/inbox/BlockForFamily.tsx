@@ -3,8 +3,13 @@ import {WHOLE_FAMILY} from '@kithbell/contract/lists';
 import {useTranslation} from 'react-i18next';
 import {formatSubject} from '../../domain/subjects';
 import type {Subject} from '../../domain/types';
-import {ActionButton, useConfirm} from '../../shared/components';
-import {useHousehold, useRegion, useServices} from '../../shared/hooks';
+import {Button} from '../../shared/components';
+import {
+  useConfirmedAction,
+  useHousehold,
+  useRegion,
+  useServices,
+} from '../../shared/hooks';
 import {SentEntryRow} from '../../shared/lists/SentEntryRow';
 import {useEntryFor} from './useEntryFor';
 
@@ -12,21 +17,17 @@ export function BlockForFamily({target}: {target: Subject}): ReactElement {
   const {t} = useTranslation();
   const {lists} = useServices();
   const {nameOf} = useHousehold();
-  const confirm = useConfirm();
   const subject = formatSubject(target, useRegion());
   const entry = useEntryFor(target, 'blocked', WHOLE_FAMILY);
-
-  async function block(): Promise<void> {
-    const agreed = await confirm({
+  const block = useConfirmedAction(
+    {
       title: t('inbox.block.title', {subject}),
       message: t('inbox.block.message'),
       confirmLabel: t('check.block'),
       destructive: true,
-    });
-    if (agreed) {
-      await lists.block(target, WHOLE_FAMILY);
-    }
-  }
+    },
+    () => lists.block(target, WHOLE_FAMILY),
+  );
 
   return entry ? (
     <SentEntryRow
@@ -34,11 +35,12 @@ export function BlockForFamily({target}: {target: Subject}): ReactElement {
       subtitle={t('inbox.block.done', {name: nameOf(entry.addedBy)})}
     />
   ) : (
-    <ActionButton
+    <Button
       tone="danger"
       icon="block"
       label={t('inbox.block.action')}
-      action={block}
+      busy={block.busy}
+      onPress={block.run}
     />
   );
 }

@@ -1,18 +1,22 @@
 import type {ReactElement} from 'react';
 import {whyMustStay} from '@kithbell/contract/roster';
 import {useTranslation} from 'react-i18next';
-import {Row, useConfirm} from '../../shared/components';
-import {useAction, useHousehold, useNow, useServices} from '../../shared/hooks';
+import {Row} from '../../shared/components';
+import {
+  useConfirmedAction,
+  useHousehold,
+  useNow,
+  useServices,
+} from '../../shared/hooks';
 
 export function DeletionRow(): ReactElement {
   const {t} = useTranslation();
   const {session} = useServices();
   const household = useHousehold();
-  const confirm = useConfirm();
   const refusal = whyMustStay(household, household.me, useNow());
-  const erase = useAction(async () => {
-    const isLast = household.members.length === 1;
-    const agreed = await confirm({
+  const isLast = household.members.length === 1;
+  const erase = useConfirmedAction(
+    {
       title: t('settings.deletion.title'),
       message: [
         t('settings.deletion.message'),
@@ -20,11 +24,9 @@ export function DeletionRow(): ReactElement {
       ].join('\n\n'),
       confirmLabel: t('settings.deletion.yes'),
       destructive: true,
-    });
-    if (agreed) {
-      await session.deleteAccount();
-    }
-  });
+    },
+    () => session.deleteAccount(),
+  );
   return (
     <Row
       icon="trash"

@@ -1,27 +1,24 @@
 import type {ReactElement} from 'react';
 import {whyMustStay} from '@kithbell/contract/roster';
 import {useTranslation} from 'react-i18next';
-import {Row, useConfirm} from '../components';
-import {useAction, useHousehold, useNow, useServices} from '../hooks';
+import {Row} from '../components';
+import {useConfirmedAction, useHousehold, useNow, useServices} from '../hooks';
 
 export function LeaveFamilyRow(): ReactElement {
   const {t} = useTranslation();
   const {family} = useServices();
   const household = useHousehold();
-  const confirm = useConfirm();
   const refusal = whyMustStay(household, household.me, useNow());
-  const leave = useAction(async () => {
-    const isLast = household.members.length === 1;
-    const agreed = await confirm({
+  const isLast = household.members.length === 1;
+  const leave = useConfirmedAction(
+    {
       title: t('family.leave.title', {family: household.family.name}),
       message: t(isLast ? 'family.leave.last' : 'family.leave.message'),
       confirmLabel: t('family.leave.yes'),
       destructive: true,
-    });
-    if (agreed) {
-      await family.leave();
-    }
-  });
+    },
+    () => family.leave(),
+  );
   return (
     <Row
       icon="signOut"

@@ -1,5 +1,6 @@
 export {useAction, type Action} from './useAction';
 export {useAnnouncement} from './useAnnouncement';
+export {useConfirmedAction} from './useConfirmedAction';
 export {useDates} from './useDates';
 export {useDiscardGuard} from './useDiscardGuard';
 export {useHousehold, type MyHousehold} from './useHousehold';
