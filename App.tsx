@@ -8,9 +8,9 @@ import {Navigator} from './src/navigation/Navigator';
 import {Standby} from './src/navigation/Standby';
 import type {Runtime} from './src/services/runtime';
 import {ConfirmProvider, ToastProvider} from './src/shared/components';
-import {ServicesContext} from './src/shared/hooks/useServices';
+import {ServicesContext, useServices} from './src/shared/hooks/useServices';
 import {WipeReasonContext} from './src/shared/hooks/useWipeReason';
-import {createI18n} from './src/shared/i18n/createI18n';
+import {createI18n, namespaceFor} from './src/shared/i18n/createI18n';
 import {languageOf} from './src/shared/i18n/locale';
 import {DarkModeContext, TextScaleContext} from './src/shared/theme';
 import {UpgradeProvider} from './src/shared/upgrade/UpgradeProvider';
@@ -54,20 +54,28 @@ function RunningApp({runtime}: {runtime: Runtime}): ReactElement {
       />
     );
   }
-  const {core} = state.services;
+  const {services, wipedBecause} = state;
   return (
-    <ServicesContext key={core.identity.deviceId()} value={state.services}>
-      <I18nextProvider i18n={core.i18n}>
-        <WipeReasonContext value={state.wipedBecause}>
-          <ToastProvider>
-            <ConfirmProvider>
-              <UpgradeProvider>
-                <Navigator />
-              </UpgradeProvider>
-            </ConfirmProvider>
-          </ToastProvider>
-        </WipeReasonContext>
-      </I18nextProvider>
+    <ServicesContext key={services.core.identity.deviceId()} value={services}>
+      <WipeReasonContext value={wipedBecause}>
+        <Screens />
+      </WipeReasonContext>
     </ServicesContext>
+  );
+}
+
+function Screens(): ReactElement {
+  const {core, family} = useServices();
+  const mode = useStore(family.state, ({household}) => household?.me.mode);
+  return (
+    <I18nextProvider i18n={core.i18n} defaultNS={namespaceFor(mode)}>
+      <ToastProvider>
+        <ConfirmProvider>
+          <UpgradeProvider>
+            <Navigator />
+          </UpgradeProvider>
+        </ConfirmProvider>
+      </ToastProvider>
+    </I18nextProvider>
   );
 }

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {DAILY_REPORT_LIMIT} from '@kithbell/contract/community';
+import {GRANDPARENT} from '../../dev/preview/readyFamily';
 import {
   BANK_NAME,
   BANK_NUMBER,
@@ -177,8 +178,12 @@ test('a child can check and ask for help, and cannot change lists', async ({
   stage,
 }) => {
   const [mom, , junior] = await stage.open({phones: 3, ready: true});
-  await scamCheck(junior, SCAM_NUMBER);
-  await expect(button(junior, 'Share to family')).toBeVisible();
+  await junior.text(GRANDPARENT.ownNumber, SAMPLE_TEXTS.scamLink);
+  await expect(junior.notifications).toContainText(['tell a grown-up']);
+  await expect(await scamCheck(junior, SCAM_NUMBER)).toContainText(
+    'Tell a grown-up',
+  );
+  await expect(button(junior, 'Ask my family')).toBeVisible();
   await expect(button(junior, /Block|Report as scam|Mark safe/)).toHaveCount(0);
 
   await openTab(junior, 'Home');

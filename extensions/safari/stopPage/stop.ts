@@ -1,7 +1,7 @@
 // The entry of the page that takes a scam page's place. Only the extension can open it.
 import {glyphs} from '../../../src/shared/components/glyphs';
 import {dateWords} from '../../../src/shared/format/dateWords';
-import {createI18n} from '../../../src/shared/i18n/createI18n';
+import {createI18n, translatorFor} from '../../../src/shared/i18n/createI18n';
 import {
   describeNextStep,
   describeReasons,
@@ -14,7 +14,7 @@ import {WORDS} from './words';
 const {result, language, mode}: Stop = JSON.parse(
   decodeURIComponent(location.hash.slice(1)),
 );
-const {t} = createI18n(language);
+const t = translatorFor(createI18n(language), mode);
 const words = WORDS[language];
 
 const part = (id: string): HTMLElement => document.getElementById(id)!;

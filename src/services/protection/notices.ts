@@ -4,6 +4,7 @@ import type {CheckEvent, PartResult, Subject} from '../../domain/types';
 import {warns} from '../../domain/verdicts';
 import type {Notice} from '../../ports/Notifier';
 import {dateWords} from '../../shared/format/dateWords';
+import {translatorFor} from '../../shared/i18n/createI18n';
 import {
   describeEventSubject,
   describeNextStep,
@@ -45,7 +46,7 @@ export function noticeFor(
   {core, settings}: Needs<'settings'>,
   event: CheckEvent,
 ): Notice | null {
-  const {t, language} = core.i18n;
+  const t = translatorFor(core.i18n, event.mode);
   const title = titleOf(t, event);
   if (!title) {
     return null;
@@ -53,7 +54,7 @@ export function noticeFor(
   const {id, channel, action, result} = event;
   const {region} = settings.state.getState();
   const name = describeEventSubject(t, event, region);
-  const dates = dateWords(t, language, core.now());
+  const dates = dateWords(t, core.i18n.language, core.now());
   const subject =
     channel === 'web' ? name : t('protectionNotices.from', {name});
   const [reason = ''] = describeReasons(t, result, dates, region);
@@ -73,17 +74,17 @@ export function noticeFor(
 
 export function followUpNotice(
   {core, settings}: Needs<'settings'>,
-  {id, at}: CheckEvent,
+  {id, at, mode}: CheckEvent,
   subject: Subject,
 ): Notice {
-  const {t, language} = core.i18n;
+  const t = translatorFor(core.i18n, mode);
   return {
     id,
     category: 'warnings',
     title: t('protectionNotices.followUp.title'),
     body: t('protectionNotices.followUp.body', {
       name: formatSubject(subject, settings.state.getState().region),
-      when: dateWords(t, language, core.now()).ago(at),
+      when: dateWords(t, core.i18n.language, core.now()).ago(at),
     }),
     target: {screen: 'event', id},
   };

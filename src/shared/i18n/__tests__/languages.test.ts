@@ -1,5 +1,9 @@
+import {tipsFor} from '../../tips/catalogue';
+import {createI18n, translatorFor} from '../createI18n';
 import {en} from '../en';
+import enChild from '../en/child.json';
 import {es} from '../es';
+import esChild from '../es/child.json';
 import {languageOf, regionOf} from '../locale';
 
 function flatten(tree: object, path = ''): Array<[string, string]> {
@@ -39,6 +43,56 @@ test('every singular has a plural', () => {
   expect(
     singulars.filter(key => !english.has(key.replace(/_one$/, '_other'))),
   ).toEqual([]);
+});
+
+describe("a child's words", () => {
+  const SHOWN_TO_A_CHILD = [
+    /^(activity|coverage|phoneNotices|protectionNotices)\./,
+    /^alertNotices\.(own|answer)\./,
+    /^check\.(?!sure|standing|realContact)/,
+    /^common\.(?!field)/,
+    /^errors\.(unexpected|unauthenticated|unavailable|rateLimited|saveFailed|alreadyInFamily)/,
+    /^home\.(kid|emergency|signInLost|unlinked|status\.(off|partlyOff))\./,
+    /^settings\.(kid\.|signOut\.(effect|canReturn|needsInvite))/,
+    /^verdict\.(?!problem\.invalidEntry)/,
+    new RegExp(`^tips\\.tip\\.(${tipsFor('child').join('|')})\\.`),
+  ];
+  const FORMAL =
+    /\b(usted|sus? (familia|cuenta|conexión|sesión|banco|listas|datos)|inténtelo)\b|(^|[.,:] |\b(no|y|ni|nunca|primero|después) )(abra|active|añada|cierre|comparta|conteste|cuelgue|elija|envíe|escriba|espere|libere|llame|permita|pida|ponga|responda|revise|tenga|toque|trate|use)\b/i;
+
+  function formalKeys(mode: 'full' | 'kid') {
+    const t = translatorFor(createI18n('es'), mode);
+    return [...spanish.keys()].filter(
+      key =>
+        SHOWN_TO_A_CHILD.some(area => area.test(key)) && FORMAL.test(t(key)),
+    );
+  }
+
+  test('each rewords a string that exists, with its placeholders', () => {
+    for (const [key, text] of [...flatten(enChild), ...flatten(esChild)]) {
+      expect([key, english.has(key), placeholders(text)]).toEqual([
+        key,
+        true,
+        placeholders(english.get(key)),
+      ]);
+    }
+  });
+
+  test('what English rewords, Spanish does too', () => {
+    for (const [key] of flatten(enChild)) {
+      expect(esChild).toHaveProperty(key);
+    }
+  });
+
+  test('Spanish says "usted" to an adult and never to a child', () => {
+    expect(formalKeys('full')).toContain('verdict.nextStep.dontOpen');
+    expect(formalKeys('kid')).toEqual([]);
+  });
+
+  test('the rest is what an adult reads, plurals included', () => {
+    const t = translatorFor(createI18n('es'), 'kid');
+    expect(t('common.time.daysAgo', {count: 2})).toBe('hace 2 días');
+  });
 });
 
 test.each([
