@@ -152,10 +152,17 @@ test('marking a scam safe asks first', async ({stage}) => {
 
 test("Share to family brings a relative's answer back, and shares no live link", async ({
   stage,
+  page,
 }) => {
   const [mom, grandpa] = await stage.open({phones: 2, ready: true});
   await scamCheck(grandpa, SCAM_LINK);
+  const held = Promise.withResolvers<void>();
+  await page.route('**/postAlert', route =>
+    held.promise.then(() => route.continue()),
+  );
   await tap(grandpa, 'Share to family');
+  await expect(part(grandpa, 'reply')).toContainText('Sending…');
+  held.resolve();
   await expect(part(grandpa, 'reply')).toContainText('Sent to your family');
   await tap(grandpa, 'Send with another app');
   await expect(grandpa.handoff).toContainText('parcel-fees[.]example');
@@ -188,7 +195,12 @@ test('a child can check and ask for help, and cannot change lists', async ({
 
   await openTab(junior, 'Home');
   await expect(part(junior, 'kid-banner')).toContainText('Mom set Kid mode');
+  await junior.setAirplaneMode(true);
   await tap(junior, /^Ask for help/);
+  await expect(part(junior, 'reply')).toContainText(
+    /Not sent yet.*call your family/,
+  );
+  await junior.setAirplaneMode(false);
   await expect(part(junior, 'reply')).toContainText('Sent to your family');
   await expect(
     mom.notifications.filter({hasText: /Junior.*help/}),

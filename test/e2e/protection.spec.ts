@@ -83,7 +83,7 @@ test('an event can be flagged for the family, or called a false alarm', async ({
   await grandpa.ring('+12025550166');
   await part(grandpa, 'count-call').click();
   await part(grandpa, 'event').click();
-  await tap(grandpa, 'Flag');
+  await tap(grandpa, 'Flag as scam');
   await expect(shown(grandpa, 'That helps other families')).toBeVisible();
   await expect(mom.notifications).toContainText(['Grandpa']);
   await tap(grandpa, 'Take back report');

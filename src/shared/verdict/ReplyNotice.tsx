@@ -3,10 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {Notice} from '../components';
 import {useAnnouncement, useHousehold, useServices} from '../hooks';
+import {useOnline} from '../hooks/useOnline';
 import {VERDICT_LOOK, type Look} from './looks';
 
-const WAITING: Record<'unsent' | 'new' | 'seen', Look> = {
-  unsent: {icon: 'clock', tone: 'warning'},
+const WAITING: Record<'sending' | 'offline' | 'new' | 'seen', Look> = {
+  sending: {icon: 'clock', tone: 'neutral'},
+  offline: {icon: 'offline', tone: 'warning'},
   new: {icon: 'send', tone: 'accent'},
   seen: {icon: 'eye', tone: 'accent'},
 };
@@ -24,13 +26,14 @@ export function ReplyNotice({alertId, children}: Props): ReactElement {
   const alert = useStore(useServices().alerts.state, inbox =>
     inbox.alerts.find(({id}) => id === alertId),
   );
-  const progress = !alert || alert.unsent ? 'unsent' : alert.state;
+  const unsent = useOnline() ? 'sending' : 'offline';
+  const progress = !alert || alert.unsent ? unsent : alert.state;
   const answer = alert?.answer;
   const reply =
     progress === 'resolved'
       ? {
           ...(answer ? VERDICT_LOOK[answer] : ANSWERED),
-          title: t(`check.reply.answer.${answer ?? 'none'}`, {
+          title: t(`alertNotices.answer.${answer ?? 'none'}`, {
             name: nameOf(alert?.resolvedBy ?? null),
           }),
           message: alert?.note || t('check.reply.noNote'),
