@@ -15,7 +15,7 @@ import {
   type QuerySnapshot,
 } from 'firebase/firestore';
 import {isNumber} from '../core/guards';
-import {keepListening} from '../core/listen';
+import {keepListening} from '../core/keepListening';
 import type {Core} from '../core/types';
 
 const HEARD_THROUGH = 'alerts/heardThrough';

@@ -1,4 +1,4 @@
-import {MINUTE, SECOND} from '@kithbell/contract/time';
+import {createBackOff} from './backOff';
 import {oneAtATime} from './oneAtATime';
 import type {Lifetime} from './types';
 
@@ -9,28 +9,17 @@ type Work = (madeProgress: () => void) => Promise<void>;
  * rejects, and is also repeated by itself, ever less often until it makes progress.
  */
 export function untilDone(lifetime: Lifetime, work: Work): () => Promise<void> {
-  let retryDelay = SECOND;
-  let cancelRetry: (() => void) | undefined;
-
-  function madeProgress(): void {
-    retryDelay = SECOND;
-  }
-
-  function retry(): Promise<void> {
-    retryDelay = Math.min(retryDelay * 2, MINUTE);
-    return attempt();
-  }
-
+  const backOff = createBackOff(lifetime);
   const attempt = oneAtATime(async () => {
-    cancelRetry?.();
+    backOff.cancel();
     if (lifetime.ended) {
       return;
     }
     try {
-      await work(madeProgress);
-      madeProgress();
+      await work(backOff.reset);
+      backOff.reset();
     } catch (error) {
-      cancelRetry = lifetime.after(retryDelay, retry);
+      backOff.retryLater(attempt);
       throw error;
     }
   });

@@ -2,13 +2,14 @@ import type {Roster} from '@kithbell/contract/roster';
 import {disableNetwork, enableNetwork} from 'firebase/firestore';
 import {createTurns} from '../core/createTurns';
 import {keepTrying} from '../core/keepTrying';
-import {keepListening} from '../core/listen';
+import {keepListening} from '../core/keepListening';
 import {oneAtATime} from '../core/oneAtATime';
 import type {Needs} from '../Services';
 import {forgetDeparture, unansweredDeparture} from '../session/departure';
 import type {SessionState} from '../session/types';
 import type {HouseholdStore} from './householdStore';
 import {listenToRoster} from './listenToRoster';
+import {listenWhileActive, type Place} from './listenWhileActive';
 
 export interface HouseholdSync {
   start(): void;
@@ -81,25 +82,21 @@ export function createHouseholdSync(
     lifetime.run(catchUp);
   }
 
-  function listen(familyId: string, userId: string): () => void {
+  function listen(place: Place): () => void {
     return keepListening(lifetime, reopen =>
-      listenToRoster(
-        backend.firestore(),
-        {familyId, userId},
-        {
-          onRoster(roster) {
-            if (!roster || revisionsAhead(roster) >= 0) {
-              snapshots += 1;
-              lifetime.run(() => store.accept(roster));
-            }
-          },
-          // A removal and an expired token look alike from here, so ask which it is.
-          onError() {
-            reopen();
-            lifetime.run(catchUp);
-          },
+      listenToRoster(backend.firestore(), place, {
+        onRoster(roster) {
+          if (!roster || revisionsAhead(roster) >= 0) {
+            snapshots += 1;
+            lifetime.run(() => store.accept(roster));
+          }
         },
-      ),
+        // A removal and an expired token look alike from here, so ask which it is.
+        onError() {
+          reopen();
+          lifetime.run(catchUp);
+        },
+      }),
     );
   }
 
@@ -110,18 +107,6 @@ export function createHouseholdSync(
       // Queued as a pair: two enables in a row make the SDK open a second stream and stall.
       await Promise.all([disableNetwork(db), enableNetwork(db)]);
     }
-  }
-
-  function followHousehold(): void {
-    lifetime.follow(
-      store.state,
-      ({phase, household}) =>
-        phase === 'active' && {
-          familyId: household.family.id,
-          userId: household.me.userId,
-        },
-      place => (place ? listen(place.familyId, place.userId) : undefined),
-    );
   }
 
   function onSessionChange(now: SessionState, before: SessionState): void {
@@ -145,7 +130,7 @@ export function createHouseholdSync(
       lifetime.onWake(catchUp);
       lifetime.onEnd(session.state.subscribe(onSessionChange));
       lifetime.onEnd(network.onChange(() => lifetime.run(reconnect)));
-      followHousehold();
+      listenWhileActive(lifetime, store.state, listen);
     },
   };
 }

@@ -13,8 +13,9 @@ import {
   query,
   where,
   type Firestore,
-  type SnapshotMetadata,
+  type Query,
 } from 'firebase/firestore';
+import type {Place} from './listenWhileActive';
 
 export interface RosterListener {
   /** Null once the server has taken this account out of the family. */
@@ -27,24 +28,34 @@ const WITH_METADATA = {includeMetadataChanges: true};
 /**
  * Passes on only what the server has confirmed, since Firestore's cache is
  * empty after a restart and would look like an empty family. Returns a function
- * that stops listening, as an error also does.
+ * that stops listening.
  */
 export function listenToRoster(
   db: Firestore,
-  {familyId, userId}: {familyId: string; userId: string},
+  {familyId, userId}: Place,
   {onRoster, onError}: RosterListener,
 ): () => void {
   const families = doc(db, familyPaths.family(familyId)).parent;
   const parts: Partial<Roster> = {};
   let changed = false;
 
-  function take<Part extends keyof Roster>(
-    part: Part,
-    {fromCache}: SnapshotMetadata,
-    value: Roster[Part] | undefined,
-  ): void {
-    parts[part] = fromCache ? undefined : value;
-    changed = true;
+  function watch<Stored>(
+    source: Query,
+    take: (confirmed: Stored[] | undefined) => void,
+  ): () => void {
+    return onSnapshot(
+      source,
+      WITH_METADATA,
+      ({docs, metadata}) => {
+        take(
+          metadata.fromCache
+            ? undefined
+            : docs.map(each => each.data() as Stored),
+        );
+        changed = true;
+      },
+      onError,
+    );
   }
 
   // A removal changes several documents, and nobody may see half of it.
@@ -56,15 +67,6 @@ export function listenToRoster(
     }
   }
 
-  function stop(): void {
-    stops.forEach(stopOne => stopOne());
-  }
-
-  function fail(): void {
-    stop();
-    onError();
-  }
-
   const stops = [
     onSnapshot(
       doc(db, familyPaths.membership(userId)),
@@ -74,42 +76,21 @@ export function listenToRoster(
           onRoster(null);
         }
       },
-      fail,
+      onError,
     ),
-    onSnapshot(
+    watch<Family>(
       query(families, where('id', '==', familyId)),
-      WITH_METADATA,
-      family =>
-        take(
-          'family',
-          family.metadata,
-          family.docs[0]?.data() as Family | undefined,
-        ),
-      fail,
+      found => (parts.family = found?.[0]),
     ),
-    onSnapshot(
+    watch<Member>(
       collection(db, familyPaths.members(familyId)),
-      WITH_METADATA,
-      ({metadata, docs}) =>
-        take(
-          'members',
-          metadata,
-          docs.map(member => member.data() as Member),
-        ),
-      fail,
+      members => (parts.members = members),
     ),
-    onSnapshot(
+    watch<Device>(
       collection(db, familyPaths.devices(familyId)),
-      WITH_METADATA,
-      ({metadata, docs}) =>
-        take(
-          'devices',
-          metadata,
-          docs.map(device => device.data() as Device),
-        ),
-      fail,
+      devices => (parts.devices = devices),
     ),
     onSnapshotsInSync(db, publishTogether),
   ];
-  return stop;
+  return () => stops.forEach(stop => stop());
 }

@@ -2,8 +2,8 @@ import {Refusal} from '@kithbell/contract/errors';
 import {shallow} from 'zustand/vanilla/shallow';
 import {createStore} from 'zustand/vanilla';
 import {isBoolean, isNumber, shapeOf} from '../core/guards';
-import type {Core} from '../core/types';
-import type {FamilyService} from '../family/types';
+import {listenWhileActive} from '../family/listenWhileActive';
+import type {Needs} from '../Services';
 import {createKeysContext} from './context';
 import {describeKeys} from './describeKeys';
 import {openJson, paddedJson, purpose} from './envelope';
@@ -26,13 +26,7 @@ const summaryOf = ({linked, keyVersion, canSeal}: Summary): Summary => ({
   canSeal,
 });
 
-export function createFamilyKeys({
-  core,
-  family,
-}: {
-  core: Core;
-  family: FamilyService;
-}): FamilyKeys {
+export function createFamilyKeys({core, family}: Needs<'family'>): FamilyKeys {
   const {data, lifetime} = core;
   const {cryptography} = core.ports;
   const context = createKeysContext(core, family);
@@ -76,21 +70,6 @@ export function createFamilyKeys({
     }
   }
 
-  function connect(): void {
-    lifetime.follow(
-      family.state,
-      () => {
-        const me = context.household()?.me;
-        return me && {familyId: me.familyId, userId: me.userId};
-      },
-      place => place && relay.listen(place.familyId, place.userId),
-    );
-    lifetime.onEnd(family.state.subscribe(catchUp));
-    lifetime.onEnd(relay.state.subscribe(catchUp));
-    lifetime.onWake(catchUp);
-    catchUp();
-  }
-
   const binding = (documentId: string, keyVersion: number): string =>
     purpose(
       'data',
@@ -107,7 +86,10 @@ export function createFamilyKeys({
     start() {
       lifetime.onEnd(vault.state.subscribe(refresh));
       lifetime.onEnd(linking.state.subscribe(refresh));
-      connect();
+      lifetime.onEnd(family.state.subscribe(catchUp));
+      lifetime.onEnd(relay.state.subscribe(catchUp));
+      lifetime.onWake(catchUp);
+      listenWhileActive(lifetime, family.state, relay.listen);
     },
     async seal(documentId, value) {
       // Secrets that cannot be read just now count as missing, so that an alert still goes.

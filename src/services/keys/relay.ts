@@ -6,17 +6,11 @@ import {
   type Link,
 } from '@kithbell/contract/keys';
 import {SECOND} from '@kithbell/contract/time';
-import {
-  collection,
-  doc,
-  onSnapshot,
-  query,
-  where,
-  type Query,
-} from 'firebase/firestore';
+import {collection, doc, query, where} from 'firebase/firestore';
 import {createStore} from 'zustand/vanilla';
-import {keepListening} from '../core/listen';
 import type {Core, Watched} from '../core/types';
+import {watchQuery} from '../core/watchQuery';
+import type {Place} from '../family/listenWhileActive';
 import {isKeyNotice} from './vault';
 
 /** What the server holds for this phone, none of it trusted. Each part is missing until heard. */
@@ -29,41 +23,17 @@ export interface Relayed {
 export interface Relay {
   state: Watched<Relayed>;
   /** Returns a function that stops listening. */
-  listen(familyId: string, userId: string): () => void;
+  listen(place: Place): () => void;
   /** Resolves once every part has been heard, or rejects with `unavailable`. */
   heard(): Promise<void>;
 }
 
 const PATIENCE = 15 * SECOND;
 
-// Offline, Firestore answers "nothing" from its empty cache. This option also
-// reports the server's answer when that turns out to be the same.
-const WITH_SOURCE = {includeMetadataChanges: true};
-
 export function createRelay({ports, lifetime, identity}: Core): Relay {
   const state = createStore<Relayed>(() => ({}));
 
-  function watch<Stored>(
-    source: Query,
-    read: (documents: Map<string, Stored>) => Relayed,
-  ): () => void {
-    return keepListening(lifetime, onError =>
-      onSnapshot(
-        source,
-        WITH_SOURCE,
-        ({docs, metadata}) => {
-          if (!metadata.fromCache) {
-            state.setState(
-              read(new Map(docs.map(each => [each.id, each.data() as Stored]))),
-            );
-          }
-        },
-        onError,
-      ),
-    );
-  }
-
-  function listen(familyId: string, userId: string): () => void {
+  function listen({familyId, userId}: Place): () => void {
     const db = ports.backend.firestore();
     const notice = doc(db, keyPaths.notice(familyId));
     const ownGrants = query(
@@ -72,12 +42,18 @@ export function createRelay({ports, lifetime, identity}: Core): Relay {
       where('deviceId', '==', identity.deviceId()),
     );
     const stops = [
-      watch<KeyGrant>(ownGrants, grants => ({grants})),
-      watch<Link>(collection(db, keyPaths.links(familyId)), links => ({links})),
-      watch<unknown>(notice.parent, notices => {
+      watchQuery<KeyGrant>(lifetime, ownGrants, grants =>
+        state.setState({grants}),
+      ),
+      watchQuery<Link>(
+        lifetime,
+        collection(db, keyPaths.links(familyId)),
+        links => state.setState({links}),
+      ),
+      watchQuery(lifetime, notice.parent, notices => {
         // It is stored with the keyring, which a malformed one would make unreadable.
         const current = notices.get(notice.id);
-        return {notice: isKeyNotice(current) ? current : null};
+        state.setState({notice: isKeyNotice(current) ? current : null});
       }),
     ];
     return () => stops.forEach(stop => stop());

@@ -1,8 +1,9 @@
 import {Refusal, type RefusalCode} from '@kithbell/contract/errors';
 import {listPaths, type ListHead} from '@kithbell/contract/lists';
-import {doc, onSnapshot} from 'firebase/firestore';
+import {doc} from 'firebase/firestore';
 import {keepTrying} from '../core/keepTrying';
-import {keepListening} from '../core/listen';
+import {watchQuery} from '../core/watchQuery';
+import {listenWhileActive, type Place} from '../family/listenWhileActive';
 import type {Needs} from '../Services';
 import {pullChanges} from './pullChanges';
 import {pushChanges} from './pushChanges';
@@ -54,44 +55,30 @@ export function createListSync(
 
   const syncAll = (): Promise<unknown> => Promise.all([exchange(), reseal()]);
 
-  function watchHead(familyId: string): () => void {
+  function watchHead({familyId}: Place): () => void {
     const head = doc(core.ports.backend.firestore(), listPaths.head(familyId));
-    return keepListening(lifetime, onError =>
-      onSnapshot(
-        head.parent,
-        ({docs}) => {
-          const latest = docs[0]?.data() as ListHead | undefined;
-          if (latest && latest.revision > replica.progress.appliedRevision) {
-            lifetime.run(exchange);
-          }
-        },
-        onError,
-      ),
-    );
-  }
-
-  function begin(): void {
-    lifetime.follow(
-      family.state,
-      ({phase, household}) => (phase === 'active' ? household.family.id : null),
-      familyId => (familyId ? watchHead(familyId) : undefined),
-    );
-    lifetime.follow(
-      family.state,
-      ({phase, household}) => [phase, household?.me.mode, household?.me.role],
-      () => lifetime.run(syncAll),
-    );
-    lifetime.follow(
-      keys.state,
-      ({linked, keyVersion, canSeal}) => [linked, keyVersion, canSeal],
-      () => lifetime.run(syncAll),
-    );
+    return watchQuery<ListHead>(lifetime, head.parent, heads => {
+      const revision = heads.get(head.id)?.revision ?? 0;
+      if (revision > replica.progress.appliedRevision) {
+        lifetime.run(exchange);
+      }
+    });
   }
 
   return {
     start() {
       lifetime.onWake(syncAll);
-      begin();
+      lifetime.follow(
+        family.state,
+        ({phase, household}) => [phase, household?.me.mode, household?.me.role],
+        () => lifetime.run(syncAll),
+      );
+      lifetime.follow(
+        keys.state,
+        ({linked, keyVersion, canSeal}) => [linked, keyVersion, canSeal],
+        () => lifetime.run(syncAll),
+      );
+      listenWhileActive(lifetime, family.state, watchHead);
     },
     send: () => lifetime.run(exchange),
     async confirm(changed) {

@@ -1,9 +1,10 @@
 import {familyPaths} from '@kithbell/contract/family';
 import type {Subscription} from '@kithbell/contract/vocabulary';
-import {doc, onSnapshot, query, where} from 'firebase/firestore';
+import {doc, query, where} from 'firebase/firestore';
 import {createStore} from 'zustand/vanilla';
 import {isNumber, nullOr, oneOf, shapeOf} from '../core/guards';
-import {keepListening} from '../core/listen';
+import {watchQuery} from '../core/watchQuery';
+import {listenWhileActive, type Place} from '../family/listenWhileActive';
 import type {Needs} from '../Services';
 import {createCheckout} from './checkout';
 import {createReceipts} from './receipts';
@@ -46,28 +47,18 @@ export function createPlan(needs: Needs<'family' | 'settings'>): Plan {
     }
   }
 
-  function listen(familyId: string): () => void {
+  function listen({familyId}: Place): () => void {
     const db = ports.backend.firestore();
     const subscriptions = doc(db, familyPaths.subscription(familyId)).parent;
-    return keepListening(lifetime, onError =>
-      onSnapshot(
-        query(subscriptions, where('familyId', '==', familyId)),
-        {includeMetadataChanges: true},
-        stored => {
-          if (!stored.metadata.fromCache) {
-            const {status} = state.getState().subscription;
-            show(stored.docs[0]?.data() as Subscription | undefined);
-            if (status === 'active' && state.getState().lapsed) {
-              lifetime.run(() => announceLapse(familyId));
-            }
-            lifetime.run(() =>
-              data.write({[KEY]: state.getState().subscription}),
-            );
-          }
-        },
-        onError,
-      ),
-    );
+    const own = query(subscriptions, where('familyId', '==', familyId));
+    return watchQuery<Subscription>(lifetime, own, stored => {
+      const {status} = state.getState().subscription;
+      show(stored.get(familyId));
+      if (status === 'active' && state.getState().lapsed) {
+        lifetime.run(() => announceLapse(familyId));
+      }
+      lifetime.run(() => data.write({[KEY]: state.getState().subscription}));
+    });
   }
 
   return {
@@ -80,11 +71,7 @@ export function createPlan(needs: Needs<'family' | 'settings'>): Plan {
     },
     start() {
       receipts.start();
-      lifetime.follow(
-        family.state,
-        ({phase, household}) => phase === 'active' && household.family.id,
-        familyId => (familyId ? listen(familyId) : undefined),
-      );
+      listenWhileActive(lifetime, family.state, listen);
     },
   };
 }
