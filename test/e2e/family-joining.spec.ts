@@ -65,6 +65,7 @@ test('an invite is shared as a link, revoked, made again and pasted', async ({
   await field(grandpa, 'Your name').fill('Grandpa');
   await tap(grandpa, 'Join family');
   await expect(shown(grandpa, "We don't know that code")).toBeVisible();
+  await expect(field(grandpa, 'Invite code')).toBeFocused();
   await tap(grandpa, 'Back');
   await tap(grandpa, 'Keep typing');
 
@@ -74,6 +75,7 @@ test('an invite is shared as a link, revoked, made again and pasted', async ({
   await expect(mom.clipboard).not.toBeEmpty();
   await grandpa.clipboard.fill(await mom.clipboard.inputValue());
   await tap(grandpa, 'Paste');
+  await expect(shown(grandpa, "We don't know that code")).toBeHidden();
   await tap(grandpa, 'Join family');
   await expect(part(grandpa, 'digits')).toBeVisible();
 });

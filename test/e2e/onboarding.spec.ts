@@ -57,6 +57,8 @@ test('a wrong password is refused, and a reset can be asked for', async ({
   await expect(phone.app.getByRole('alert')).toContainText(
     "don't match an account",
   );
+  await field(phone, 'Password').fill('another guess');
+  await expect(phone.app.getByRole('alert')).toBeHidden();
 
   await tap(phone, 'I forgot my password');
   await expect(
@@ -78,6 +80,9 @@ test('Create family names each fault and asks before losing what was typed', asy
     'Fill this in to continue',
     'Enter a valid number',
   ]);
+  await expect(field(phone, 'Family name')).toBeFocused();
+  await field(phone, 'Family name').press('Enter');
+  await expect(field(phone, 'Your name')).toBeFocused();
 
   await tap(phone, 'Back');
   await tap(phone, 'Keep typing');

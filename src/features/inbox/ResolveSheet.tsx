@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {MAX_NOTE_LENGTH} from '@kithbell/contract/alerts';
 import {useTranslation} from 'react-i18next';
 import type {Answer, InboxAlert} from '../../services/alerts/types';
 import {
@@ -11,13 +10,10 @@ import {
   Sheet,
   TextField,
 } from '../../shared/components';
-import {
-  useAction,
-  useDiscardGuard,
-  useHousehold,
-  useServices,
-} from '../../shared/hooks';
+import {useForm} from '../../shared/forms/useForm';
+import {useDiscardGuard, useHousehold, useServices} from '../../shared/hooks';
 import {VERDICT_LOOK} from '../../shared/verdict/looks';
+import {useNoteField} from './useNoteField';
 
 const ANSWERS: Answer[] = ['scam', 'safe'];
 
@@ -38,26 +34,20 @@ export function ResolveSheet({
   const {t} = useTranslation();
   const {alerts} = useServices();
   const {nameOf} = useHousehold();
-  const [note, setNote] = useState('');
   const [answer, setAnswer] = useState<Answer>();
-  const [tried, setTried] = useState(false);
-  const length = [...note.trim()].length;
-  const tooLong = length > MAX_NOTE_LENGTH;
-  const saysNothing = isQuestion && !answer && length === 0;
-  const resolve = useAction(
-    async () => {
-      setTried(true);
-      if (!tooLong && !saysNothing) {
-        await alerts.resolve(alert.id, note, answer);
-        sheet.onClose();
-      }
-    },
-    {inline: true},
-  );
+  const noteField = useNoteField(isQuestion && !answer);
+  const form = useForm({note: noteField}, async ({note}) => {
+    await alerts.resolve(alert.id, note, answer);
+    sheet.onClose();
+  });
   const resolved = alert.state === 'resolved';
-  useDiscardGuard(length > 0 && !resolved);
+  useDiscardGuard(form.started && !resolved);
 
-  const missing = tried && saysNothing ? t('inbox.answer.needed') : null;
+  function choose(choice: Answer): void {
+    setAnswer(choice);
+    noteField.setError(null);
+  }
+
   return (
     <Sheet {...sheet}>
       {isQuestion && (
@@ -68,35 +58,31 @@ export function ResolveSheet({
               {...VERDICT_LOOK[choice]}
               title={t(`inbox.answer.${choice}`)}
               selected={choice === answer}
-              onPress={() => setAnswer(choice)}
+              onPress={() => choose(choice)}
             />
           ))}
         </RowGroup>
       )}
       <TextField
+        {...form.input('note')}
         multiline
         label={t('inbox.resolve.note')}
         hint={t('inbox.resolve.noteHint')}
-        value={note}
-        error={
-          tooLong ? t('inbox.resolve.tooLong', {max: MAX_NOTE_LENGTH}) : missing
-        }
-        onChangeText={setNote}
       />
-      {resolved && !resolve.busy ? (
+      {resolved && !form.busy ? (
         <Notice
           message={t('inbox.resolve.beaten', {name: nameOf(alert.resolvedBy)})}
         />
       ) : (
         <>
-          {resolve.error && <ErrorState message={resolve.error} />}
+          {form.error && <ErrorState message={form.error} />}
           <Button
             icon={isQuestion ? 'send' : 'check'}
             label={t(
               isQuestion ? 'inbox.answer.submit' : 'inbox.resolve.submit',
             )}
-            busy={resolve.busy}
-            onPress={resolve.run}
+            busy={form.busy}
+            onPress={form.submit}
           />
         </>
       )}

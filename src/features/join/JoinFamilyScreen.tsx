@@ -4,18 +4,17 @@ import {useTranslation} from 'react-i18next';
 import {useParams} from '../../navigation/routes';
 import {
   Button,
-  Card,
   ErrorState,
   IconButton,
-  Point,
   Screen,
-  Section,
   TextField,
 } from '../../shared/components';
-import {PersonFields, usePersonForm} from '../../shared/forms/PersonFields';
+import {PersonFields, usePersonFields} from '../../shared/forms/PersonFields';
 import {useField} from '../../shared/forms/useField';
+import {useForm} from '../../shared/forms/useForm';
 import {useAction, useDiscardGuard, useServices} from '../../shared/hooks';
 import {useUpgrade} from '../../shared/upgrade/UpgradeProvider';
+import {WhoSeesWhat} from './WhoSeesWhat';
 
 export function JoinFamilyScreen(): ReactElement {
   const {t} = useTranslation();
@@ -23,7 +22,12 @@ export function JoinFamilyScreen(): ReactElement {
   const {unlock} = useUpgrade();
   const linkedCode = useParams<'JoinFamily'>()?.code;
   const codeField = useField('inviteCode');
-  const personForm = usePersonForm();
+  const form = useForm(
+    {code: codeField, ...usePersonFields()},
+    ({code, ...person}) =>
+      unlock('moreDevices', () => family.join(code, person), code),
+  );
+  useDiscardGuard(form.started);
 
   function takeCodeFrom(text: string): void {
     const code = findInviteCode(text);
@@ -39,37 +43,12 @@ export function JoinFamilyScreen(): ReactElement {
   const paste = useAction(async () =>
     takeCodeFrom((await core.ports.handoff.paste()) || codeField.props.value),
   );
-  const join = useAction(
-    async () => {
-      const [code, person] = [codeField.read(), personForm.read()];
-      if (code && person) {
-        await unlock('moreDevices', () => family.join(code, person), code);
-      }
-    },
-    {inline: true},
-  );
-  useDiscardGuard(codeField.props.value !== '' || personForm.started);
 
   return (
     <Screen title={t('onboarding.choose.JoinFamily.title')}>
-      <Section title={t('linking.join.whoSees')}>
-        <Card>
-          <Point icon="family" color="accent" variant="caption">
-            {t('linking.join.sees')}
-          </Point>
-          <Point icon="bell" color="accent" variant="caption">
-            {t('linking.join.alerts')}
-          </Point>
-          <Point icon="lock" color="accent" variant="caption">
-            {t('linking.join.never')}
-          </Point>
-          <Point icon="warning" color="warning" variant="caption">
-            {t('linking.join.trust')}
-          </Point>
-        </Card>
-      </Section>
+      <WhoSeesWhat />
       <TextField
-        {...codeField.props}
+        {...form.input('code')}
         label={t('linking.join.code')}
         hint={t('linking.join.codeHint')}
         autoCapitalize="characters"
@@ -83,12 +62,12 @@ export function JoinFamilyScreen(): ReactElement {
           />
         }
       />
-      <PersonFields form={personForm} />
-      {join.error && <ErrorState message={join.error} />}
+      <PersonFields form={form} />
+      {form.error && <ErrorState message={form.error} />}
       <Button
         label={t('linking.join.submit')}
-        busy={join.busy}
-        onPress={join.run}
+        busy={form.busy}
+        onPress={form.submit}
       />
     </Screen>
   );

@@ -7,40 +7,34 @@ import {
   Text,
   TextField,
 } from '../../shared/components';
-import {PersonFields, usePersonForm} from '../../shared/forms/PersonFields';
+import {PersonFields, usePersonFields} from '../../shared/forms/PersonFields';
 import {useField} from '../../shared/forms/useField';
-import {useAction, useDiscardGuard, useServices} from '../../shared/hooks';
+import {useForm} from '../../shared/forms/useForm';
+import {useDiscardGuard, useServices} from '../../shared/hooks';
 
 export function CreateFamilyScreen(): ReactElement {
   const {t} = useTranslation();
   const {family} = useServices();
-  const nameField = useField('familyName');
-  const personForm = usePersonForm();
-  const create = useAction(
-    async () => {
-      const [name, person] = [nameField.read(), personForm.read()];
-      if (name && person) {
-        await family.create(name, person);
-      }
-    },
-    {inline: true},
+  const form = useForm(
+    {familyName: useField('familyName'), ...usePersonFields()},
+    ({familyName, ...person}) => family.create(familyName, person),
   );
-  useDiscardGuard(nameField.props.value !== '' || personForm.started);
+  useDiscardGuard(form.started);
   return (
     <Screen title={t('onboarding.choose.CreateFamily.title')}>
       <Text>{t('onboarding.create.intro')}</Text>
       <TextField
-        {...nameField.props}
+        {...form.input('familyName')}
         label={t('onboarding.create.name')}
         hint={t('onboarding.create.nameHint')}
         autoCapitalize="words"
       />
-      <PersonFields form={personForm} />
-      {create.error && <ErrorState message={create.error} />}
+      <PersonFields form={form} />
+      {form.error && <ErrorState message={form.error} />}
       <Button
         label={t('onboarding.create.submit')}
-        busy={create.busy}
-        onPress={create.run}
+        busy={form.busy}
+        onPress={form.submit}
       />
     </Screen>
   );

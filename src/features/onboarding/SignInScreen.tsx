@@ -13,7 +13,8 @@ import {
 } from '../../shared/components';
 import {EmailField} from '../../shared/forms/EmailField';
 import {useField} from '../../shared/forms/useField';
-import {useAction, useServices} from '../../shared/hooks';
+import {useForm} from '../../shared/forms/useForm';
+import {useServices} from '../../shared/hooks';
 
 export function SignInScreen(): ReactElement {
   const {t} = useTranslation();
@@ -21,43 +22,37 @@ export function SignInScreen(): ReactElement {
   const navigation = useAppNavigation();
   const {account, signInLost} = useStore(session.state);
   const emailField = useField('email', account?.email ?? '');
-  const passwordField = useField('password');
   const [resetSentTo, setResetSentTo] = useState<string | null>(null);
-
-  const signIn = useAction(
-    async () => {
-      const [email, password] = [emailField.read(), passwordField.read()];
-      if (email && password) {
-        await session.signInWithEmail(email, password);
-        if (signInLost) {
-          navigation.goBack();
-        }
+  const form = useForm(
+    {email: emailField, password: useField('password')},
+    async ({email, password}) => {
+      await session.signInWithEmail(email, password);
+      if (signInLost) {
+        navigation.goBack();
       }
     },
-    {inline: true},
   );
 
   async function sendReset(): Promise<void> {
     const email = emailField.read();
-    if (email) {
-      await session.sendPasswordReset(email);
-      signIn.clearError();
-      setResetSentTo(email);
+    if (!email) {
+      return emailField.focus();
     }
+    await session.sendPasswordReset(email);
+    form.clearError();
+    setResetSentTo(email);
   }
 
   return (
     <Screen title={t('onboarding.signIn.title')}>
       <Text>{t('onboarding.signIn.intro')}</Text>
-      <EmailField {...emailField.props} />
+      <EmailField {...form.input('email')} />
       <PasswordField
-        {...passwordField.props}
+        {...form.input('password')}
         label={t('common.password')}
         autoComplete="current-password"
-        enterKeyHint="done"
-        onSubmitEditing={() => signIn.run()}
       />
-      {signIn.error && <ErrorState message={signIn.error} />}
+      {form.error && <ErrorState message={form.error} />}
       {resetSentTo && (
         <Notice
           icon="mail"
@@ -66,8 +61,8 @@ export function SignInScreen(): ReactElement {
       )}
       <Button
         label={t('onboarding.signIn.submit')}
-        busy={signIn.busy}
-        onPress={signIn.run}
+        busy={form.busy}
+        onPress={form.submit}
       />
       <ActionButton
         variant="quiet"

@@ -9,23 +9,17 @@ import {
 } from '../../shared/components';
 import {EmailField} from '../../shared/forms/EmailField';
 import {useField} from '../../shared/forms/useField';
-import {useAction, useDiscardGuard, useServices} from '../../shared/hooks';
+import {useForm} from '../../shared/forms/useForm';
+import {useDiscardGuard, useServices} from '../../shared/hooks';
 
 export function AddEmailForm(): ReactElement {
   const {t} = useTranslation();
   const {session} = useServices();
-  const emailField = useField('email');
-  const passwordField = useField('newPassword');
-  const add = useAction(
-    async () => {
-      const [email, password] = [emailField.read(), passwordField.read()];
-      if (email && password) {
-        await session.addEmail(email, password);
-      }
-    },
-    {inline: true},
+  const form = useForm(
+    {email: useField('email'), password: useField('newPassword')},
+    ({email, password}) => session.addEmail(email, password),
   );
-  useDiscardGuard(Boolean(emailField.props.value || passwordField.props.value));
+  useDiscardGuard(form.started);
   return (
     <>
       <Notice
@@ -34,21 +28,20 @@ export function AddEmailForm(): ReactElement {
         message={t('settings.account.why')}
       />
       <EmailField
-        {...emailField.props}
+        {...form.input('email')}
         hint={t('settings.account.emailHint')}
       />
       <PasswordField
-        {...passwordField.props}
+        {...form.input('password')}
         label={t('common.password')}
         hint={t('settings.account.passwordHint', {min: MIN_PASSWORD_LENGTH})}
         autoComplete="new-password"
-        onSubmitEditing={() => add.run()}
       />
-      {add.error && <ErrorState message={add.error} />}
+      {form.error && <ErrorState message={form.error} />}
       <Button
         label={t('settings.account.submit')}
-        busy={add.busy}
-        onPress={add.run}
+        busy={form.busy}
+        onPress={form.submit}
       />
     </>
   );

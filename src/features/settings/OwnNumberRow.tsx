@@ -9,6 +9,7 @@ import {
   TextField,
 } from '../../shared/components';
 import {useParsedField} from '../../shared/forms/useField';
+import {useForm} from '../../shared/forms/useForm';
 import {
   useAction,
   useHousehold,
@@ -16,7 +17,7 @@ import {
   useServices,
 } from '../../shared/hooks';
 import {useEntries} from '../../shared/lists/useEntries';
-import {useRemoveEntries} from '../../shared/verdict/useRemoveEntries';
+import {useRemoveEntries} from '../../shared/lists/useRemoveEntries';
 
 export function OwnNumberRow(): ReactElement {
   const {t} = useTranslation();
@@ -41,16 +42,10 @@ export function OwnNumberRow(): ReactElement {
   // Only real typing is kept: the saved number would be misread after a change of region.
   const close = (): void =>
     field.props.value === written ? finish() : setEditing(false);
-  const save = useAction(
-    async () => {
-      const e164 = field.read();
-      if (e164) {
-        await lists.setOwnNumber(e164);
-        finish();
-      }
-    },
-    {inline: true},
-  );
+  const form = useForm({e164: field}, async ({e164}) => {
+    await lists.setOwnNumber(e164);
+    finish();
+  });
 
   return (
     <>
@@ -65,16 +60,19 @@ export function OwnNumberRow(): ReactElement {
         title={t('settings.number.title')}
         onClose={close}>
         <TextField
-          {...field.props}
+          {...form.input('e164')}
           autoFocus
           label={t('family.trusted.number')}
           hint={t('onboarding.person.numberHint')}
           inputMode="tel"
           autoComplete="tel"
-          onSubmitEditing={() => save.run()}
         />
-        {save.error && <ErrorState message={save.error} />}
-        <Button label={t('common.save')} busy={save.busy} onPress={save.run} />
+        {form.error && <ErrorState message={form.error} />}
+        <Button
+          label={t('common.save')}
+          busy={form.busy}
+          onPress={form.submit}
+        />
         {number && (
           <Button
             variant="quiet"

@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {type ReactElement} from 'react';
 import {MAX_LABEL_LENGTH} from '@kithbell/contract/lists';
 import {useTranslation} from 'react-i18next';
 import {formatNumber, parseNumber} from '../../domain/numbers';
@@ -12,7 +12,8 @@ import {
   Text,
   TextField,
 } from '../components';
-import {useParsedField} from '../forms/useField';
+import {useCheckedField, useParsedField} from '../forms/useField';
+import {useForm} from '../forms/useForm';
 import {useAction, useRegion, useServices} from '../hooks';
 import {useUntrustedRelatives} from './useUntrustedRelatives';
 
@@ -39,24 +40,23 @@ export function TrustSheet({
   const {core, lists} = useServices();
   const region = useRegion();
   const relatives = useUntrustedRelatives(memberId);
-  const numberField = useParsedField(text => parseNumber(text, region));
-  const [label, setLabel] = useState('');
+  const numberField = useParsedField(text =>
+    e164 ? {value: e164} : parseNumber(text, region),
+  );
+  const nameField = useCheckedField(value => ({value}));
 
   function fill({name, number}: PickedContact): void {
     numberField.props.onChangeText(number);
-    setLabel([...name].slice(0, MAX_LABEL_LENGTH).join(''));
+    nameField.props.onChangeText([...name].slice(0, MAX_LABEL_LENGTH).join(''));
   }
-  const trust = useAction(
-    async (number: string | undefined, name: string) => {
-      if (number) {
-        await lists.trust(memberId, number, name);
-        fill({name: '', number: ''});
-        onClose();
-        onTrusted?.();
-      }
-    },
-    {inline: true},
-  );
+  async function trust({name, number}: PickedContact): Promise<void> {
+    await lists.trust(memberId, number, name);
+    fill({name: '', number: ''});
+    onClose();
+    onTrusted?.();
+  }
+  const form = useForm({number: numberField, name: nameField}, trust);
+  const trustRelative = useAction(trust, {inline: true});
   const pick = useAction(
     async () => {
       const contact = await core.ports.handoff.pickContact();
@@ -66,8 +66,7 @@ export function TrustSheet({
     },
     {inline: true},
   );
-  const submit = (): void => trust.run(e164 ?? numberField.read(), label);
-  const error = trust.error ?? pick.error;
+  const error = form.error ?? trustRelative.error ?? pick.error;
 
   return (
     <Sheet
@@ -84,8 +83,8 @@ export function TrustSheet({
                 icon="personAdd"
                 title={t('family.trusted.relative', {name})}
                 subtitle={formatNumber(number, region)}
-                disabled={trust.busy}
-                onPress={() => trust.run(number, name)}
+                disabled={trustRelative.busy}
+                onPress={() => trustRelative.run({name, number})}
               />
             ))}
             <Row
@@ -95,7 +94,7 @@ export function TrustSheet({
             />
           </RowGroup>
           <TextField
-            {...numberField.props}
+            {...form.input('number')}
             label={t('family.trusted.number')}
             inputMode="tel"
             autoComplete="off"
@@ -103,18 +102,16 @@ export function TrustSheet({
         </>
       )}
       <TextField
+        {...form.input('name')}
         label={t('family.trusted.label')}
-        value={label}
         maxLength={MAX_LABEL_LENGTH}
         autoCapitalize="words"
-        onChangeText={setLabel}
-        onSubmitEditing={submit}
       />
       {error && <ErrorState message={error} />}
       <Button
         label={t('family.trusted.submit')}
-        busy={trust.busy}
-        onPress={submit}
+        busy={form.busy}
+        onPress={form.submit}
       />
     </Sheet>
   );

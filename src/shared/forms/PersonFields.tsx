@@ -4,48 +4,33 @@ import {parseNumber} from '../../domain/numbers';
 import type {Person} from '../../services/family/types';
 import {TextField} from '../components';
 import {useRegion} from '../hooks';
-import {useField, useParsedField, type Field} from './useField';
+import {useField, useParsedField} from './useField';
+import type {Fields, Form} from './useForm';
 
-interface PersonForm {
-  name: Field<string>;
-  number: Field<string | null>;
-  started: boolean;
-  read: () => Person | undefined;
-}
-
-export function usePersonForm(): PersonForm {
+export function usePersonFields(): Fields<Person> {
   const region = useRegion();
-  const name = useField('personName');
-  const number = useParsedField<string | null>(text =>
-    text.trim() ? parseNumber(text, region) : {value: null},
-  );
   return {
-    name,
-    number,
-    started: Boolean(name.props.value || number.props.value),
-    read() {
-      const [displayName, ownNumber] = [name.read(), number.read()];
-      return displayName === undefined || ownNumber === undefined
-        ? undefined
-        : {displayName, ownNumber};
-    },
+    displayName: useField('personName'),
+    ownNumber: useParsedField<string | null>(text =>
+      text.trim() ? parseNumber(text, region) : {value: null},
+    ),
   };
 }
 
 /** The name and own number that both creating and joining a family ask for. */
-export function PersonFields({form}: {form: PersonForm}): ReactElement {
+export function PersonFields({form}: {form: Form<keyof Person>}): ReactElement {
   const {t} = useTranslation();
   return (
     <>
       <TextField
-        {...form.name.props}
+        {...form.input('displayName')}
         label={t('onboarding.person.name')}
         hint={t('onboarding.person.nameHint')}
         autoCapitalize="words"
         autoComplete="given-name"
       />
       <TextField
-        {...form.number.props}
+        {...form.input('ownNumber')}
         label={t('onboarding.person.number')}
         hint={t('onboarding.person.numberHint')}
         inputMode="tel"

@@ -1,4 +1,5 @@
-import {useState} from 'react';
+import {useRef, useState, type Ref} from 'react';
+import type {RefusalCode} from '@kithbell/contract/errors';
 import {
   checkField,
   MAX_NAME_LENGTH,
@@ -7,18 +8,24 @@ import {
   type FieldName,
 } from '@kithbell/contract/forms';
 import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
 import type {Parsed} from '../../domain/types';
 import {describeProblem} from '../i18n/describeVerdict';
 
 export interface Field<Value> {
   /** Spread onto a TextField. */
   props: {
+    ref: Ref<TextInput>;
     value: string;
     error: string | null;
     onChangeText: (text: string) => void;
   };
   /** The clean value; or undefined, with the cause shown beside the field. */
   read: () => Value | undefined;
+  setError: (error: string | null) => void;
+  focus: () => void;
+  /** The server's refusals that are about this field. */
+  refusals?: RefusalCode[];
 }
 
 const LIMITS = {
@@ -27,15 +34,21 @@ const LIMITS = {
   maxPassword: MAX_PASSWORD_LENGTH,
 };
 
-function useCheckedText<Value, Problem>(
-  initial: string,
-  check: (text: string) => {value: Value} | {problem: Problem},
-  describe: (problem: Problem) => string,
+const REFUSALS: Partial<Record<FieldName, RefusalCode[]>> = {
+  inviteCode: ['codeUnknown', 'codeExpired', 'codeUsed'],
+  email: ['emailInUse'],
+};
+
+export function useCheckedField<Value>(
+  check: (text: string) => {value: Value} | {error: string},
+  initial = '',
 ): Field<Value> {
+  const ref = useRef<TextInput>(null);
   const [value, setValue] = useState(initial);
   const [error, setError] = useState<string | null>(null);
   return {
     props: {
+      ref,
       value,
       error,
       onChangeText(text) {
@@ -45,27 +58,35 @@ function useCheckedText<Value, Problem>(
     },
     read() {
       const checked = check(value);
-      setError('problem' in checked ? describe(checked.problem) : null);
+      setError('error' in checked ? checked.error : null);
       return 'value' in checked ? checked.value : undefined;
     },
+    setError,
+    focus: () => ref.current?.focus(),
   };
 }
 
 /** An input whose rules the server shares. */
 export function useField(name: FieldName, initial = ''): Field<string> {
   const {t} = useTranslation();
-  return useCheckedText(
-    initial,
-    text => checkField(name, text),
-    problem => t(`common.field.${problem}`, LIMITS),
-  );
+  const field = useCheckedField(text => {
+    const checked = checkField(name, text);
+    return 'value' in checked
+      ? checked
+      : {error: t(`common.field.${checked.problem}`, LIMITS)};
+  }, initial);
+  return {...field, refusals: REFUSALS[name]};
 }
 
 /** An input for a number, link or sender. */
 export function useParsedField<Value>(
   parse: (text: string) => Parsed<Value>,
-  initial = '',
 ): Field<Value> {
   const {t} = useTranslation();
-  return useCheckedText(initial, parse, problem => describeProblem(t, problem));
+  return useCheckedField(text => {
+    const parsed = parse(text);
+    return 'value' in parsed
+      ? parsed
+      : {error: describeProblem(t, parsed.problem)};
+  });
 }
