@@ -56,6 +56,8 @@ service cloud.firestore {
 
       match /devices/{deviceId} {
         allow read: if inFamily(familyId);
+        // So that a phone whose sign-in has ended learns of its removal. Both ids are random.
+        allow get: if resource == null;
       }
 
       match /keys/{noticeId} {

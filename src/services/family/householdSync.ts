@@ -7,6 +7,7 @@ import {oneAtATime} from '../core/oneAtATime';
 import type {Needs} from '../Services';
 import {forgetDeparture, unansweredDeparture} from '../session/departure';
 import type {SessionState} from '../session/types';
+import {hasPhoneGone} from './hasPhoneGone';
 import type {HouseholdStore} from './householdStore';
 import {listenToRoster} from './listenToRoster';
 import {listenWhileActive, type Place} from './listenWhileActive';
@@ -68,12 +69,22 @@ export function createHouseholdSync(
     }
   });
 
+  /** A password reset or a deletion can end the sign-in before this phone hears of its removal. */
+  async function wipeIfRemoved(): Promise<void> {
+    const {household} = store.state.getState();
+    if (household && (await hasPhoneGone(core, household.family.id))) {
+      await store.accept(null);
+    }
+  }
+
   // Reconnecting and signing in each start this again, so neither is waited for here.
   const catchUp = keepTrying(lifetime, async () => {
-    if (network.isOnline() && !session.state.getState().signInLost) {
-      await refresh();
-    } else {
+    if (!network.isOnline()) {
       store.showWaiting('unreachable');
+    } else if (session.state.getState().signInLost) {
+      await wipeIfRemoved();
+    } else {
+      await refresh();
     }
   });
 

@@ -141,6 +141,34 @@ test('a phone whose sign-in was ended keeps protecting, and only its owner can r
   await eventually(() => expect(homeOf(ben).me.mode).toBe('essentials'));
 });
 
+test('a phone whose sign-in was ended wipes itself once it is removed, and not before', async () => {
+  const [ana, lost] = await startFamily(server, ['Ana', 'Ben']);
+  const {session, core} = lost.services;
+  await lost.runtime.ports.backend.auth().signOut();
+  await eventually(() =>
+    expect(session.state.getState().signInLost).toBe(true),
+  );
+  await lost.wake();
+  expect(phaseOf(lost)).toBe('active');
+
+  await ana.services.family.removePhone(core.identity.deviceId());
+  await lost.wake();
+  await expectWiped(lost, 'removed');
+});
+
+test('a phone that was off when its account was deleted wipes itself', async () => {
+  const [first] = await startFamily(server, ['Ana']);
+  const second = await signInOnNewPhone(server, await addEmail(first));
+  await second.services.family.addThisPhone(null);
+  const auth = second.runtime.ports.backend.auth();
+  await second.restart(async () => {
+    await first.services.session.deleteAccount();
+    // Firebase makes this check as it starts, and signs a deleted user out.
+    await expect(auth.currentUser!.reload()).rejects.toThrow();
+  });
+  await expectWiped(second, 'removed');
+});
+
 test('a phone with no family goes back to Welcome when its sign-in is ended', async () => {
   const phone = await startPhone(server);
   await phone.services.session.signIn();

@@ -1,5 +1,5 @@
 import {ALLOWED, COLLECTIONS} from './expectations';
-import {about, startRules, type Rules} from './startRules';
+import {about, isAllowed, startRules, type Rules} from './startRules';
 
 const NOBODY = {get: [], list: [], create: [], update: [], delete: []};
 
@@ -28,6 +28,17 @@ test.each(Object.entries(ALLOWED))('%s', async (path, allowed) => {
     update: await rules.whoMay(db => db.doc(path).update({locale: 'es'})),
     delete: await rules.whoMay(db => db.doc(path).delete()),
   }).toEqual({...NOBODY, ...allowed});
+});
+
+test("without a sign-in, all that can be learnt is that a phone's record is missing", async () => {
+  const admitted: string[] = [];
+  for (const path of Object.keys(ALLOWED)) {
+    const {parent} = rules.as('signedOut').doc(path);
+    if (await isAllowed(parent.doc('missing').get({source: 'server'}))) {
+      admitted.push(parent.id);
+    }
+  }
+  expect(admitted).toEqual(['devices']);
 });
 
 test.each(COLLECTIONS)('nobody queries the collection group %s', async name => {
