@@ -8,7 +8,7 @@ import {randomUUID} from 'node:crypto';
 import {hasPhone, readDocument} from '../core/access';
 import type {Caller, Handler, ServerContext} from '../core/types';
 import {commitAndErase} from './deletion/erasures';
-import {findInvite, requireLive} from './inviteCodes';
+import {findInvite, isHonoured, requireLive} from './inviteCodes';
 import {newPhone, withNewcomer, type Newcomer} from './newcomers';
 import {invitePath, type Invite} from './records';
 import {readPlace, readRoster, saveRoster} from './roster';
@@ -115,6 +115,10 @@ export const joinFamily: Handler<'joinFamily'> = async (
       throw new Refusal('alreadyInFamily');
     }
     const before = await readRoster(db, invite.familyId, transaction);
+    // The admin may have changed since the code was looked up.
+    if (!isHonoured(invite, before.family)) {
+      throw new Refusal('codeUnknown');
+    }
     const after = invite.replaceMemberId
       ? withMemberMoved(before, invite.replaceMemberId, newcomer, caller, now())
       : withNewcomer(before, newcomer, caller, now());

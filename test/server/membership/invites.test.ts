@@ -171,6 +171,27 @@ describe('an invite', () => {
     await expect(newCode(admin, admin.memberId)).rejects.toThrow('notAllowed');
   });
 
+  test('cannot take over a member who becomes the admin while it is being used', async () => {
+    const admin = await newAdmin(server);
+    const heir = await newAdult(server, admin);
+    const code = await newCode(admin, heir.memberId);
+    const joiner = await newAccount(server);
+    // A join's first transaction counts the guess, and its second changes the family.
+    const run = server.db.runTransaction.bind(server.db);
+    const transactions = jest
+      .spyOn(server.db, 'runTransaction')
+      .mockImplementationOnce(run)
+      .mockImplementationOnce(async work => {
+        await admin.call('transferAdmin', {memberId: heir.memberId});
+        return run(work);
+      });
+
+    const outcome = await outcomeOf(join(joiner, code));
+    transactions.mockRestore();
+    expect(outcome).toBe('codeUnknown');
+    expect(await recordOf(heir)).toMatchObject({role: 'admin'});
+  });
+
   test('goes with the member that it was for, even before the clean-up', async () => {
     const admin = await newAdmin(server);
     const {memberId} = await newAdult(server, admin);
