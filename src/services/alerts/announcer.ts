@@ -24,6 +24,7 @@ export function createAnnouncer({
 }: Needs<'settings' | 'family'>): Announcer {
   /** By the day that their alerts expire, so that old ones go a day at a time. */
   let told = new Map<string, string[]>();
+  const showing = new Set<string>();
 
   function save(day: string, today: number): Promise<void> {
     const changes: Record<string, unknown> = {[TOLD + day]: told.get(day)};
@@ -48,14 +49,17 @@ export function createAnnouncer({
       }
       const news = newsOf(core.i18n.t, opened, household);
       const day = String(dayOf(alert.expiresAt));
-      const keys = told.get(day) ?? [];
-      if (news && !keys.includes(news.key)) {
-        told.set(day, [...keys, news.key]);
-        await Promise.all([
-          settings.notify(news.notice),
-          save(day, dayOf(alert.updatedAt)),
-        ]);
+      if (!news || showing.has(news.key) || told.get(day)?.includes(news.key)) {
+        return;
       }
+      showing.add(news.key);
+      try {
+        await settings.notify(news.notice);
+        told.set(day, [...(told.get(day) ?? []), news.key]);
+      } finally {
+        showing.delete(news.key);
+      }
+      await save(day, dayOf(alert.updatedAt));
     },
   };
 }

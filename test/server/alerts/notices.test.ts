@@ -78,6 +78,20 @@ describe('notifying recipients', () => {
     expect(payloads).toEqual([{alertId}]);
   });
 
+  it('tries again on waking when the system could not show it', async () => {
+    const [ana, dad] = await startFamily(server, ['Ana', 'Dad']);
+    const logged = jest.spyOn(console, 'error').mockImplementation();
+    const show = jest
+      .spyOn(ana.runtime.ports.notifier, 'show')
+      .mockRejectedValue(new Error('The system is busy.'));
+    const id = await raiseScam(dad, 1);
+    await seeAlert(ana, id);
+    await ana.settled();
+    [show, logged].forEach(spy => spy.mockRestore());
+
+    expect(await noticedIds(ana)).toEqual([id]);
+  });
+
   it('spares a newly added phone the alerts from before it', async () => {
     const [ana, dad] = await startFamily(server, ['Ana', 'Dad']);
     const old = await raiseScam(dad, 1);
