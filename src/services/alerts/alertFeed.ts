@@ -27,6 +27,7 @@ export function createAlertFeed(
   /** Undefined until the first page has come. */
   let next: AlertCursor | null | undefined;
   let unreadIds = new Set<string>();
+  let resets = 0;
 
   const isOutdated = ({id, updatedAt}: Alert): boolean =>
     updatedAt < (held.get(id)?.alert.updatedAt ?? 0);
@@ -52,10 +53,15 @@ export function createAlertFeed(
   }
 
   async function loadPage(after: AlertCursor | null): Promise<void> {
+    const resetsBefore = resets;
     let changed: OpenedAlert[] = [];
     try {
       const page = await core.server.call('listAlerts', {after});
       changed = await hold(page.alerts);
+      // Its cursor is for what this member could read before.
+      if (resets !== resetsBefore) {
+        return;
+      }
       if (after || next === undefined || !page.next) {
         next = page.next;
       }
@@ -84,6 +90,7 @@ export function createAlertFeed(
     loadNewest: () => loadPage(null),
     loadOlder: async () => (next === null ? undefined : loadPage(next ?? null)),
     reset() {
+      resets += 1;
       held.clear();
       status = 'loading';
       next = undefined;
