@@ -2,7 +2,7 @@ import {familyPaths} from '@kithbell/contract/family';
 import type {Subscription} from '@kithbell/contract/vocabulary';
 import {doc, query, where} from 'firebase/firestore';
 import {createStore} from 'zustand/vanilla';
-import {isNumber, nullOr, oneOf, shapeOf} from '../core/guards';
+import {isBoolean, isNumber, nullOr, oneOf, shapeOf} from '../core/guards';
 import {watchQuery} from '../core/watchQuery';
 import {listenWhileActive, type Place} from '../family/listenWhileActive';
 import type {Needs} from '../Services';
@@ -11,6 +11,7 @@ import {createReceipts} from './receipts';
 import type {Plan} from './types';
 
 const KEY = 'subscription';
+const DISMISSED = 'lapseDismissed';
 const NEVER_SUBSCRIBED: Subscription = {status: 'none', renewsAt: null};
 
 const isSubscription = shapeOf<Subscription>({
@@ -26,13 +27,18 @@ export function createPlan(needs: Needs<'family' | 'settings'>): Plan {
     subscription: NEVER_SUBSCRIBED,
     lapsed: false,
   }));
+  let dismissed = false;
 
   function show({status, renewsAt}: Subscription = NEVER_SUBSCRIBED): void {
+    dismissed &&= status !== 'active';
     state.setState({
       subscription: {status, renewsAt},
-      lapsed: status === 'past_due' || status === 'canceled',
+      lapsed: !dismissed && (status === 'past_due' || status === 'canceled'),
     });
   }
+
+  const save = (): Promise<void> =>
+    data.write({[KEY]: state.getState().subscription, [DISMISSED]: dismissed});
 
   /** The web filter stops with the plan, perhaps while nobody has the app open. */
   async function announceLapse(familyId: string): Promise<void> {
@@ -57,7 +63,7 @@ export function createPlan(needs: Needs<'family' | 'settings'>): Plan {
       if (status === 'active' && state.getState().lapsed) {
         lifetime.run(() => announceLapse(familyId));
       }
-      lifetime.run(() => data.write({[KEY]: state.getState().subscription}));
+      lifetime.run(save);
     });
   }
 
@@ -65,7 +71,13 @@ export function createPlan(needs: Needs<'family' | 'settings'>): Plan {
     ...createCheckout(needs, receipts),
     onSale: Boolean(ports.billing),
     state,
+    dismissLapse() {
+      dismissed = true;
+      show(state.getState().subscription);
+      return save();
+    },
     async load() {
+      dismissed = (await data.read(DISMISSED, isBoolean)) ?? false;
       show(await data.read(KEY, isSubscription));
       await receipts.load();
     },

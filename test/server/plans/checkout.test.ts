@@ -94,6 +94,25 @@ test('a lapse stops the web filter and says so, until the family pays again', as
   await expectFilter('on', false);
 });
 
+test('a dismissed lapse stays dismissed on that phone, until premium ends again', async () => {
+  const planOf = (phone: TestPhone) => phone.services.plan.state.getState();
+  async function buyAndLapse() {
+    await ana.services.plan.upgrade();
+    await eventually(() =>
+      expect(planOf(ben).subscription.status).toBe('active'),
+    );
+    await server.pass(31 * DAY, 31 * DAY);
+    await eventually(() => expect(planOf(ben).lapsed).toBe(true));
+  }
+  await buyAndLapse();
+  await ben.services.plan.dismissLapse();
+  expect(planOf(ben).lapsed).toBe(false);
+  await ben.restart();
+  expect(planOf(ben).lapsed).toBe(false);
+  await eventually(() => expect(planOf(ana).lapsed).toBe(true));
+  await buyAndLapse();
+});
+
 test('without billing, upgrades are not on sale', async () => {
   const {plan} = (await startPhone(server, {ports: {billing: undefined}}))
     .services;
