@@ -26,6 +26,9 @@ test('the Blocklist adds, searches, removes and undoes, and keeps it all over a 
   await block(phone, 'HTTPS://www.Prize-Draw.example/win');
   await block(phone, 'LOANS4U');
   await expect(entries).toHaveCount(3);
+  await expect(shown(phone, 'blocked sites can still open')).toBeHidden();
+  await phone.setPermission('Web filter', false);
+  await expect(shown(phone, 'blocked sites can still open')).toBeVisible();
 
   await field(phone, 'Search').fill('(202) 555');
   await expect(entries).toHaveText([/\(202\) 555-0177.*Added by you/]);

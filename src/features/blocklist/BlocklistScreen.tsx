@@ -1,6 +1,7 @@
 import {useDeferredValue, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
+import {unique} from '../../domain/unique';
 import {
   Button,
   EmptyState,
@@ -10,6 +11,7 @@ import {
 } from '../../shared/components';
 import {useDates, useHousehold, useServices} from '../../shared/hooks';
 import {AddEntrySheet} from '../../shared/lists/AddEntrySheet';
+import {BlockGapNote} from '../../shared/lists/BlockGapNote';
 import {EntryRow} from './EntryRow';
 import {findEntries, type ShownList} from './findEntries';
 
@@ -33,6 +35,7 @@ export function BlocklistScreen(): ReactElement {
     () => findEntries(entries, list, query),
     [entries, list, query],
   );
+  const kinds = unique(found.map(({subject}) => subject.kind));
   const emptyBecause = query.trim() ? 'search' : list;
 
   function showAddition(): void {
@@ -67,6 +70,8 @@ export function BlocklistScreen(): ReactElement {
               value={list}
               onChange={setList}
             />
+            {list === 'blocked' &&
+              kinds.map(kind => <BlockGapNote key={kind} kind={kind} />)}
           </>
         }
         items={found}

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {WHOLE_FAMILY} from '@kithbell/contract/lists';
+import {editRefusal, WHOLE_FAMILY} from '@kithbell/contract/lists';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {formatSubject} from '../../domain/subjects';
@@ -11,8 +11,8 @@ import {
   useRegion,
   useServices,
 } from '../../shared/hooks';
+import {useRemoveEntries} from '../../shared/lists/useRemoveEntries';
 import {SUBJECT_ICON} from '../../shared/verdict/looks';
-import {useRemoveEntries} from '../../shared/verdict/useRemoveEntries';
 import {SwipeToRemove} from './SwipeToRemove';
 
 interface Props {
@@ -24,7 +24,7 @@ interface Props {
 export function EntryRow({entry, when}: Props): ReactElement {
   const {t} = useTranslation();
   const {lists} = useServices();
-  const {me, isKid, nameOf} = useHousehold();
+  const {me, nameOf} = useHousehold();
   const removeEntries = useRemoveEntries();
   const remove = useAction(() => removeEntries([entry]));
   const pending = useStore(
@@ -33,6 +33,7 @@ export function EntryRow({entry, when}: Props): ReactElement {
   );
   const subject = formatSubject(entry.subject, useRegion());
   const person = entry.addedBy === me.id ? 'you' : 'other';
+  const removable = !editRefusal(me, entry);
   const forOthers = entry.owner !== me.id;
 
   const row = (
@@ -46,7 +47,7 @@ export function EntryRow({entry, when}: Props): ReactElement {
         {name: nameOf(entry.addedBy), when},
       )}
       trailing={
-        !isKid && (
+        removable && (
           <IconButton
             icon="trash"
             label={t('blocklist.remove', {subject})}
@@ -72,9 +73,9 @@ export function EntryRow({entry, when}: Props): ReactElement {
       )}
     </Row>
   );
-  return isKid ? (
-    row
-  ) : (
+  return removable ? (
     <SwipeToRemove onRemove={remove.run}>{row}</SwipeToRemove>
+  ) : (
+    row
   );
 }

@@ -6,8 +6,8 @@ import {formatSubject} from '../../domain/subjects';
 import type {ListEntry} from '../../services/lists/types';
 import {IconButton, Row} from '../components';
 import {useAction, useHousehold, useRegion, useServices} from '../hooks';
-import {useRemoveEntries} from '../verdict/useRemoveEntries';
 import {deliveryBadge} from './deliveryBadge';
+import {useRemoveEntries} from './useRemoveEntries';
 
 interface Props {
   entry: ListEntry;

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {Subject} from '../../domain/types';
 import {ActionButton} from '../components';
 import {useServices} from '../hooks';
-import {useRemoveEntries} from './useRemoveEntries';
+import {useRemoveEntries} from '../lists/useRemoveEntries';
 import {useStanding} from './useStanding';
 
 interface Props {

@@ -1,18 +1,20 @@
 import type {ReactElement} from 'react';
 import {WHOLE_FAMILY} from '@kithbell/contract/lists';
 import {useTranslation} from 'react-i18next';
-import {ErrorState, Point} from '../components';
+import {ErrorState, Point, Stack} from '../components';
+import {BlockGapNote} from '../lists/BlockGapNote';
 import type {Standing} from './useStanding';
 
 export function StandingNotes({
   blocks,
   safeMarks,
   report,
-}: Standing): ReactElement {
+  flagged,
+}: Standing & {flagged: boolean}): ReactElement {
   const {t} = useTranslation();
   const forFamily = blocks.some(({owner}) => owner === WHOLE_FAMILY);
   return (
-    <>
+    <Stack gap="sm" aria-live="polite">
       {blocks.length > 0 && (
         <Point icon="block" color="accent">
           {t(
@@ -22,6 +24,7 @@ export function StandingNotes({
           )}
         </Point>
       )}
+      {blocks[0] && <BlockGapNote kind={blocks[0].subject.kind} />}
       {safeMarks.length > 0 && (
         <Point icon="shieldCheck" color="accent">
           {t(
@@ -39,6 +42,11 @@ export function StandingNotes({
             icon="flag"
             color="accent">{`${t(`check.standing.reported.${report.label}`)} ${t(`check.standing.report.${report.status}`)}`}</Point>
         ))}
-    </>
+      {flagged && (
+        <Point icon="bell" color="accent">
+          {t('check.standing.flagged')}
+        </Point>
+      )}
+    </Stack>
   );
 }

@@ -4,12 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {formatSubject} from '../../domain/subjects';
 import type {CheckEvent, Subject} from '../../domain/types';
 import {warns} from '../../domain/verdicts';
-import {ActionButton, ActionRow, Point, Stack, Text} from '../components';
+import {ActionButton, ActionRow, Stack, Text} from '../components';
 import {useRegion, useServices} from '../hooks';
+import {useConfirmTrust} from '../lists/useConfirmTrust';
+import {useRemoveEntries} from '../lists/useRemoveEntries';
 import {BlockButton} from './BlockButton';
 import {StandingNotes} from './StandingNotes';
-import {useConfirmTrust} from './useConfirmTrust';
-import {useRemoveEntries} from './useRemoveEntries';
 import {useStanding} from './useStanding';
 
 interface Props {
@@ -106,14 +106,7 @@ export function SubjectActions({event, target, past}: Props): ReactElement {
           trustButton
         )}
       </ActionRow>
-      <Stack gap="sm" aria-live="polite">
-        <StandingNotes {...standing} />
-        {flagged && (
-          <Point icon="bell" color="accent">
-            {t('check.standing.flagged')}
-          </Point>
-        )}
-      </Stack>
+      <StandingNotes {...standing} flagged={flagged} />
       {warned && sender && sender.value !== target.value && (
         <BlockButton subject={sender} isSender />
       )}
