@@ -21,17 +21,17 @@ export function startOfDay(at: Instant): Instant {
 
 export function dateWords(
   t: TFunction,
-  language: string,
+  locale: string,
   now: Instant,
 ): DateWords {
   const date = (at: Instant): string =>
-    new Date(at).toLocaleDateString(language, {
+    new Date(at).toLocaleDateString(locale, {
       day: 'numeric',
       month: 'long',
       year: 'numeric',
     });
   const time = (at: Instant): string =>
-    new Date(at).toLocaleTimeString(language, {
+    new Date(at).toLocaleTimeString(locale, {
       hour: 'numeric',
       minute: '2-digit',
     });
