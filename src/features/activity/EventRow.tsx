@@ -6,7 +6,7 @@ import {Row} from '../../shared/components';
 import {useRegion} from '../../shared/hooks';
 import {describeEventSubject} from '../../shared/i18n/describeVerdict';
 import {CHANNEL_ICON, VERDICT_LOOK} from '../../shared/verdict/looks';
-import {verdictBadge} from '../../shared/verdict/VerdictBadge';
+import {VerdictBadge} from '../../shared/verdict/VerdictBadge';
 
 interface Props {
   event: CheckEvent;
@@ -28,9 +28,9 @@ export function EventRow({event, time}: Props): ReactElement {
       icon={CHANNEL_ICON[channel]}
       tone={VERDICT_LOOK[result.verdict].tone}
       title={describeEventSubject(t, event, region)}
-      badge={verdictBadge(t, result.verdict)}
       subtitle={facts.join(' · ')}
-      onPress={() => navigation.navigate('EventDetail', {eventId: event.id})}
-    />
+      onPress={() => navigation.navigate('EventDetail', {eventId: event.id})}>
+      <VerdictBadge verdict={result.verdict} />
+    </Row>
   );
 }

@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppNavigation, useParams} from '../../navigation/routes';
 import {Button, Screen} from '../../shared/components';
-import type {TipId} from '../../shared/tips/catalogue';
 import {TipCard} from '../../shared/tips/TipCard';
 
 export function TipScreen(): ReactElement {
@@ -11,7 +10,7 @@ export function TipScreen(): ReactElement {
   const {tipId} = useParams<'Tip'>();
   return (
     <Screen title={t('tips.one')}>
-      <TipCard id={tipId as TipId} />
+      <TipCard id={tipId} />
       <Button
         variant="quiet"
         label={t('tips.seeAll')}
