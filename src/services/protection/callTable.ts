@@ -28,12 +28,16 @@ async function numbersMet({activity, alerts, lists}: Path): Promise<Subject[]> {
 
 export async function callTableOf(path: Path): Promise<CallTable> {
   const {core, settings, lists, checker, emergencyWindow} = path;
-  const met = await numbersMet(path);
-  const evidence = await checker.evidenceFor(met);
+  const met = await checker.survey(
+    await numbersMet(path),
+    (number, evidence) => ({
+      number,
+      caller: subjectPart('sender', number, evidence),
+    }),
+  );
   const block: string[] = [];
   const labels: Record<string, string> = {};
-  for (const number of met) {
-    const caller = subjectPart('sender', number, evidence);
+  for (const {number, caller} of met) {
     const label = callLabel(core.i18n.t, caller);
     if (label) {
       labels[number.value] = label;

@@ -4,10 +4,12 @@ import {judge} from '../../domain/judge';
 import {NOTHING_KNOWN, type Evidence} from '../../domain/judgeSubject';
 import type {CheckResult, Subject} from '../../domain/types';
 import type {Needs} from '../Services';
+import {nextTick} from '../core/nextTick';
 
 export const LOOKUP_LIMIT = 3 * SECOND;
 const REUSE_ANSWERS_FOR = 15 * MINUTE;
 const MAX_REMEMBERED_HASHES = 4000;
+const SURVEYED_AT_ONCE = 50;
 
 export interface CheckOptions {
   /** Someone is waiting to read the evidence, so every answer is fetched afresh. */
@@ -20,6 +22,11 @@ export interface Checker {
   hashOf(subject: Subject): Promise<string>;
   /** From what the phone holds. It follows later lookups. */
   evidenceFor(subjects: readonly Subject[]): Promise<Evidence>;
+  /** Reads many subjects a few at a time, so that a check that comes meanwhile does not wait. */
+  survey<Finding>(
+    subjects: readonly Subject[],
+    read: (subject: Subject, evidence: Evidence) => Finding | null,
+  ): Promise<Finding[]>;
   /** False when some lookup did not finish in time. */
   lookUp(
     subjects: readonly Subject[],
@@ -33,7 +40,7 @@ export function createChecker({
   lists,
   reputation,
 }: Needs<'lists' | 'reputation'>): Checker {
-  const {cryptography, network, scorer} = core.ports;
+  const {clock, cryptography, network, scorer} = core.ports;
   const hashes = new Map<string, string>();
 
   async function hashOf({value}: Subject): Promise<string> {
@@ -76,6 +83,16 @@ export function createChecker({
     hashOf,
     evidenceFor,
     lookUp,
+    async survey(subjects, read) {
+      const findings = [];
+      for (let at = 0; at < subjects.length; at += SURVEYED_AT_ONCE) {
+        await nextTick(clock);
+        const some = subjects.slice(at, at + SURVEYED_AT_ONCE);
+        const evidence = await evidenceFor(some);
+        findings.push(...some.flatMap(each => read(each, evidence) ?? []));
+      }
+      return findings;
+    },
     async check(item, options = {}) {
       const subjects = subjectsOf(item);
       const evidence = await evidenceFor([...subjects, ...item.mentions]);

@@ -18,10 +18,12 @@ export async function liftOutdatedBlocks({
     .getState()
     .entries.filter(({source}) => source === 'auto')
     .map(({subject}) => subject);
-  const {reputation, standing} = await checker.evidenceFor(blocked);
-  const outdated = blocked.filter(
-    subject =>
-      standing(subject).markedSafe || !communitySaysScam(reputation(subject)),
+  const outdated = await checker.survey(
+    blocked,
+    (subject, {reputation, standing}) =>
+      standing(subject).markedSafe || !communitySaysScam(reputation(subject))
+        ? subject
+        : null,
   );
   await Promise.all(outdated.map(subject => lists.liftAutoBlock(subject)));
 }
@@ -51,12 +53,14 @@ export async function warnOfLateScams(path: Path): Promise<void> {
     (await letThrough()).flatMap(reportableIn),
     subjectKey,
   );
-  const evidence = await checker.evidenceFor(subjects);
-  const listed = subjects.filter(each => evidence.reputation(each).watchListed);
+  const listed = await checker.survey(subjects, (subject, {reputation}) =>
+    reputation(subject).watchListed ? subject : null,
+  );
   if (listed.length === 0) {
     return;
   }
   await checker.lookUp(listed);
+  const evidence = await checker.evidenceFor(listed);
 
   // A corrected event is a Scam from now on, so it is never followed up again.
   const warned = new Set<string>();
