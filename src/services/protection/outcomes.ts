@@ -10,6 +10,7 @@ import type {Sender} from '../../domain/senders';
 import type {CheckEvent, CheckResult, Subject} from '../../domain/types';
 import {communitySaysScam, worstFirst} from '../../domain/verdicts';
 import type {Needs} from '../Services';
+import {createTurns} from '../core/createTurns';
 import {nextTick} from '../core/nextTick';
 import type {Checker} from './checker';
 import {noticeFor} from './notices';
@@ -18,7 +19,6 @@ import {noticeFor} from './notices';
 const MAX_KEPT_PARTS = 12;
 
 export interface Outcome extends Decision {
-  id: string;
   channel: Channel;
   mode: Mode;
   at: CheckEvent['at'];
@@ -39,8 +39,8 @@ export interface Outcomes {
   unchecked(channel: 'call' | 'sms', error: unknown): Outcome;
   /** Resolves once the event is in Activity. Nothing that fails afterwards stops the rest. */
   record(outcome: Outcome): Promise<CheckEvent>;
-  /** Records once the platform has had its answer, in order, since one outcome can replace another. */
-  recordAfterAnswer(outcome: Outcome): void;
+  /** Records once the platform has had its answer, in order, since an outcome replaces an earlier one with its id. */
+  recordAfterAnswer(outcome: Outcome, eventId?: string): void;
 }
 
 function shownSubject({channel, result}: Outcome): Subject | null {
@@ -68,18 +68,22 @@ export function createOutcomes(
 ): Outcomes {
   const {core, settings, lists, alerts, activity} = services;
   const {lifetime} = core;
-  let lastRecorded: Promise<unknown> = Promise.resolve();
+  const inTurn = createTurns();
 
   function begin(channel: Channel): Omit<Outcome, keyof Decision> {
     const mode = lists.state.getState().activeMode;
-    return {id: core.newId(), channel, mode, at: core.now()};
+    return {channel, mode, at: core.now()};
   }
 
-  async function record(outcome: Outcome): Promise<CheckEvent> {
+  async function record(
+    outcome: Outcome,
+    id: string = core.newId(),
+  ): Promise<CheckEvent> {
     const {silent, alert, result, ...happened} = outcome;
     const subject = shownSubject(outcome);
     const event: CheckEvent = {
       ...happened,
+      id,
       subjectHash: subject ? await checker.hashOf(subject) : '',
       displaySubject: subject?.value ?? '',
       result: keptPartsOf(result),
@@ -129,13 +133,11 @@ export function createOutcomes(
         alert: null,
       };
     },
-    recordAfterAnswer(outcome) {
-      const recorded = Promise.all([
-        lastRecorded,
-        nextTick(core.ports.clock),
-      ]).then(() => record(outcome));
-      lastRecorded = recorded.catch(() => undefined);
-      lifetime.run(() => recorded);
+    recordAfterAnswer(outcome, eventId) {
+      const answered = nextTick(core.ports.clock);
+      lifetime.run(() =>
+        inTurn(() => answered.then(() => record(outcome, eventId))),
+      );
     },
   };
 }

@@ -23,6 +23,7 @@ interface Checked {
 
 /** One message, by however many routes it comes. */
 interface Message {
+  eventId: string;
   checked?: Promise<Checked>;
 }
 
@@ -38,7 +39,6 @@ function answerFor(
 function replacing(earlier: Outcome, outcome: Outcome): Outcome {
   return {
     ...outcome,
-    id: earlier.id,
     at: earlier.at,
     silent: outcome.silent || (warns(earlier.result) && !earlier.silent),
     alert: earlier.alert ? null : outcome.alert,
@@ -64,11 +64,12 @@ export function createTextScreen(path: Path): ScreeningHandlers['onText'] {
   async function check(
     arrival: Arrival,
     regions: string[],
-    earlier?: Promise<Checked>,
+    {eventId, checked: earlier}: Message,
   ): Promise<Checked> {
     const outcome = await decide(arrival, regions);
     outcomes.recordAfterAnswer(
       earlier ? replacing((await earlier).outcome, outcome) : outcome,
+      eventId,
     );
     return {outcome, answer: answerFor(outcome, arrival.sender)};
   }
@@ -81,7 +82,7 @@ export function createTextScreen(path: Path): ScreeningHandlers['onText'] {
         : parseNotifiedSender(from, contactNumbers, regions);
     const arrival = {via, sender, wording: parts.join(''), at: core.now()};
     const twin = twins.take(arrival);
-    const message = twin?.kept ?? {};
+    const message = twin?.kept ?? {eventId: core.newId()};
     if (!twin) {
       twins.expect(arrival, message);
       if (sender.is === 'named') {
@@ -93,7 +94,7 @@ export function createTextScreen(path: Path): ScreeningHandlers['onText'] {
       (twin?.sender.is !== sender.is ||
         twin.wording.length < arrival.wording.length);
     if (!message.checked || tellsMore) {
-      message.checked = check(arrival, regions, message.checked);
+      message.checked = check(arrival, regions, message);
     }
     return (await message.checked).answer;
   };
