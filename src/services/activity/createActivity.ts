@@ -2,7 +2,7 @@ import {createStore} from 'zustand/vanilla';
 import {shallow} from 'zustand/vanilla/shallow';
 import type {CheckEvent} from '../../domain/types';
 import type {Needs} from '../Services';
-import {countsOn, nextMidnight} from './dayCounts';
+import {countFor, countsOn, nextMidnight} from './dayCounts';
 import {isEvent} from './eventGuard';
 import type {Activity, ActivityState} from './types';
 
@@ -91,7 +91,8 @@ export function createActivity({core}: Needs): Activity {
     },
     save(event) {
       const events = [...state.getState().events];
-      if (sizes.has(event.id)) {
+      const replaces = sizes.has(event.id);
+      if (replaces) {
         events[events.findIndex(({id}) => id === event.id)] = event;
       } else {
         const place = events.findIndex(({at}) => at <= event.at);
@@ -99,8 +100,7 @@ export function createActivity({core}: Needs): Activity {
       }
       weigh(event);
       const removals = trim(events);
-      // Scam Check waits for this, and changes no count.
-      (event.channel === 'manual' ? state.setState : publish)({events});
+      (replaces || countFor(event) ? publish : state.setState)({events});
       return data.write({[KEY_PREFIX + event.id]: event, ...removals});
     },
   };

@@ -9,6 +9,24 @@ export function nextMidnight(now: Instant): Instant {
   return startOfDay(startOfDay(now) + 36 * HOUR);
 }
 
+/** The count that an event adds to, if any. */
+export function countFor({
+  channel,
+  action,
+}: CheckEvent): keyof DayCounts | null {
+  switch (channel) {
+    case 'call':
+      return action === 'blocked' ? 'blockedCalls' : null;
+    case 'sms':
+      return action === 'allowed' ? null : 'flaggedTexts';
+    case 'web':
+      return action === 'blocked' ? 'stoppedPages' : null;
+    case 'manual':
+      return null;
+  }
+}
+
+/** `events` are newest first. */
 export function countsOn(
   now: Instant,
   events: readonly CheckEvent[],
@@ -16,11 +34,13 @@ export function countsOn(
   const from = startOfDay(now);
   const until = nextMidnight(now);
   const counts = {blockedCalls: 0, flaggedTexts: 0, stoppedPages: 0};
-  for (const {at, channel, action} of events) {
-    if (at >= from && at < until) {
-      counts.blockedCalls += Number(channel === 'call' && action === 'blocked');
-      counts.flaggedTexts += Number(channel === 'sms' && action !== 'allowed');
-      counts.stoppedPages += Number(channel === 'web' && action === 'blocked');
+  for (const event of events) {
+    if (event.at < from) {
+      break;
+    }
+    const count = event.at < until && countFor(event);
+    if (count) {
+      counts[count] += 1;
     }
   }
   return counts;
