@@ -1,6 +1,6 @@
 import type {Instant} from '@kithbell/contract/vocabulary';
 import {userInfo} from 'node:os';
-import type {Store} from '../src/community/documents';
+import type {Store} from '../src/core/types';
 
 const CHANGE_LOG = 'operatorLog';
 const LATEST_SHOWN = 50;

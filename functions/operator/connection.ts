@@ -4,8 +4,8 @@ import {initializeApp} from 'firebase-admin/app';
 import {getFirestore} from 'firebase-admin/firestore';
 import {existsSync} from 'node:fs';
 import {setTimeout as after} from 'node:timers/promises';
-import type {Store} from '../src/community/documents';
 import {HEAD} from '../src/community/watchList/documents';
+import type {Store} from '../src/core/types';
 import {OperatorError} from './OperatorError';
 import {sharedOptions} from './options';
 

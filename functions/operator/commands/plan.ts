@@ -1,9 +1,8 @@
 import {documentId} from '@kithbell/contract/calls/fields';
-import {familyPaths} from '@kithbell/contract/family';
 import {PLAN_LIMITS} from '@kithbell/contract/plans';
 import type {PlanId} from '@kithbell/contract/vocabulary';
 import {Argument, type Command} from 'commander';
-import {readDocument} from '../../src/core/access';
+import {readFamily} from '../../src/core/reading';
 import {setPlanByOperator} from '../../src/membership';
 import {OperatorError} from '../OperatorError';
 import {logged} from '../changeLog';
@@ -20,7 +19,7 @@ async function setPlan(
   const store = await connect(command);
   if (
     !documentId.safeParse(familyId).success ||
-    !(await readDocument(store.db, familyPaths.family(familyId)))
+    !(await readFamily(store.db, familyId))
   ) {
     throw new OperatorError(`No family has the id ${quoted(familyId)}.`);
   }

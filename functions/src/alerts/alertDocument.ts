@@ -5,10 +5,8 @@ import {
 } from '@kithbell/contract/alerts';
 import type {Instant} from '@kithbell/contract/vocabulary';
 import type {Transaction} from 'firebase-admin/firestore';
-import type {ServerContext} from '../core/types';
+import type {Store} from '../core/types';
 import {chooseRecipients, type AlertAudience} from './recipients';
-
-export type AlertStore = Pick<ServerContext, 'db' | 'now'>;
 
 type AlertFacts = Pick<
   Alert,
@@ -25,7 +23,7 @@ const nextUpdate = ({updatedAt}: Alert, now: Instant): Instant =>
 
 export function createAlert(
   transaction: Transaction,
-  store: AlertStore,
+  store: Store,
   audience: AlertAudience,
   facts: AlertFacts,
 ): Alert {
@@ -52,7 +50,7 @@ export function createAlert(
 
 export function updateAlert(
   transaction: Transaction,
-  store: AlertStore,
+  store: Store,
   alert: Alert,
   changes: Partial<Alert>,
 ): Alert {

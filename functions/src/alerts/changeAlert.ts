@@ -2,12 +2,12 @@ import type {Alert} from '@kithbell/contract/alerts';
 import {Refusal} from '@kithbell/contract/errors';
 import type {Transaction} from 'firebase-admin/firestore';
 import {
-  readDocument,
   requireAdult,
   requireMember,
   requireVouched,
   type Actor,
 } from '../core/access';
+import {readDocument} from '../core/reading';
 import type {Caller, Handler, ServerContext} from '../core/types';
 import {requireCurrentKey} from '../keys/requireCurrentKey';
 import {alertPath, updateAlert} from './alertDocument';

@@ -1,12 +1,13 @@
 import {alertsPath, type Alert} from '@kithbell/contract/alerts';
 import {Filter} from 'firebase-admin/firestore';
-import {updateAlert, type AlertStore} from './alertDocument';
+import type {Store} from '../core/types';
+import {updateAlert} from './alertDocument';
 
 const BATCH_SIZE = 400;
 
 /** Deletes a member's alerts and takes their id out of everyone else's. Safe to repeat. */
 export async function eraseMemberAlerts(
-  store: AlertStore,
+  store: Store,
   familyId: string,
   memberId: string,
 ): Promise<void> {

@@ -2,7 +2,8 @@ import type {HealthAlertKind} from '@kithbell/contract/alerts';
 import type {ProtectedChannel} from '@kithbell/contract/vocabulary';
 import type {Transaction} from 'firebase-admin/firestore';
 import {randomUUID} from 'node:crypto';
-import {createAlert, type AlertStore} from './alertDocument';
+import type {Store} from '../core/types';
+import {createAlert} from './alertDocument';
 import type {AlertAudience} from './recipients';
 
 export interface HealthProblem {
@@ -16,7 +17,7 @@ export interface HealthProblem {
 /** Reads nothing, so it can follow the transaction's other writes. */
 export function raiseHealthAlert(
   transaction: Transaction,
-  store: AlertStore,
+  store: Store,
   audience: AlertAudience,
   {kind, memberId, deviceId, channel}: HealthProblem,
 ): void {

@@ -1,6 +1,7 @@
 import {alertReach, alertsPath, type Alert} from '@kithbell/contract/alerts';
 import {FieldPath, Filter, type Query} from 'firebase-admin/firestore';
 import {requireMember} from '../core/access';
+import {readMatching} from '../core/reading';
 import type {Handler} from '../core/types';
 
 const PAGE_SIZE = 30;
@@ -39,12 +40,12 @@ export const listAlerts: Handler<'listAlerts'> = async (
     .orderBy(FieldPath.documentId(), 'desc');
   const rest = after ? visible.startAfter(after.expiresAt, after.id) : visible;
 
-  const [{docs}, unread] = await Promise.all([
-    rest.limit(PAGE_SIZE + 1).get(),
+  const [found, unread] = await Promise.all([
+    readMatching<Alert>(rest.limit(PAGE_SIZE + 1)),
     after || reach !== 'all' ? [] : unreadIds(visible, memberId),
   ]);
-  const alerts = docs.slice(0, PAGE_SIZE).map(each => each.data() as Alert);
-  const last = docs.length > PAGE_SIZE ? alerts.at(-1) : undefined;
+  const alerts = found.slice(0, PAGE_SIZE);
+  const last = found.length > PAGE_SIZE ? alerts.at(-1) : undefined;
   return {
     alerts,
     next: last ? {expiresAt: last.expiresAt, id: last.id} : null,

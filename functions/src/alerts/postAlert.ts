@@ -1,7 +1,12 @@
 import {alertsPath, REPEAT_WINDOW, type Alert} from '@kithbell/contract/alerts';
 import {Refusal} from '@kithbell/contract/errors';
-import {familyPaths, type Family, type Member} from '@kithbell/contract/family';
-import {readDocument, requireMember} from '../core/access';
+import {requireMember} from '../core/access';
+import {
+  readDocument,
+  readFamily,
+  readMatching,
+  readMembers,
+} from '../core/reading';
 import type {Handler} from '../core/types';
 import {requireCurrentKey} from '../keys/requireCurrentKey';
 import {alertPath, createAlert, updateAlert} from './alertDocument';
@@ -33,23 +38,21 @@ export const postAlert: Handler<'postAlert'> = async (
   return db.runTransaction(async transaction => {
     const readAlert = (alertId: string): Promise<Alert | undefined> =>
       readDocument<Alert>(db, alertPath(familyId, alertId), transaction);
-    const [posted, counted, earlier, family, memberDocuments] =
-      await Promise.all([
-        readAlert(id),
-        // A retry after a restart may name another alert than the first try did.
-        countingThis.get(),
-        repeatOf === null ? undefined : readAlert(repeatOf),
-        readDocument<Family>(db, familyPaths.family(familyId), transaction),
-        transaction.get(db.collection(familyPaths.members(familyId))),
-      ]);
-    const members = memberDocuments.docs.map(each => each.data() as Member);
+    const [posted, [counted], earlier, family, members] = await Promise.all([
+      readAlert(id),
+      // A retry after a restart may name another alert than the first try did.
+      readMatching<Alert>(countingThis),
+      repeatOf === null ? undefined : readAlert(repeatOf),
+      readFamily(db, familyId, transaction),
+      readMembers(db, familyId, transaction),
+    ]);
     if (!family || !members.some(member => member.id === memberId)) {
       throw new Refusal('notMember');
     }
 
     const holder = earlier?.repeatIds.includes(id)
       ? earlier
-      : (posted ?? (counted.docs[0]?.data() as Alert | undefined));
+      : (posted ?? counted);
     if (holder && holder.deviceId !== device.id) {
       throw new Refusal('notAllowed');
     }

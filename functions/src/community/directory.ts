@@ -1,7 +1,7 @@
 import type {Directory, Organisation} from '@kithbell/contract/community';
 import {Refusal} from '@kithbell/contract/errors';
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
-import {readDocument} from '../core/access';
+import {readDocument} from '../core/reading';
 import {checksumOf} from './hashes';
 import {HEAD} from './watchList/documents';
 

@@ -5,10 +5,6 @@ import type {
   ReportLabel,
   SubjectKind,
 } from '@kithbell/contract/vocabulary';
-import type {ServerContext} from '../core/types';
-
-/** All that the jobs and the operator's command need of the server. */
-export type Store = Pick<ServerContext, 'db' | 'now'>;
 
 // Only the server reads or writes these collections.
 export const REPORTS = 'reports';

@@ -1,4 +1,4 @@
-import {readDocument} from '../core/access';
+import {readDocument} from '../core/reading';
 import type {Handler} from '../core/types';
 import {PREFIXES, type PrefixDocument} from './documents';
 

@@ -5,6 +5,7 @@ import type {
   Firestore,
   WriteBatch,
 } from 'firebase-admin/firestore';
+import {commitUnlessRaced} from '../core/races';
 import {
   PREFIXES,
   RECORDS,
@@ -14,7 +15,6 @@ import {
   type VerifiedRecord,
 } from './documents';
 import {chooseEntries, entryOf} from './prefixEntries';
-import {commitUnlessRaced} from './races';
 import {queueSubjects} from './tallies';
 
 const MAX_ROUNDS = 5;

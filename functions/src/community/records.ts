@@ -1,5 +1,5 @@
 import type {Firestore} from 'firebase-admin/firestore';
-import {readDocument} from '../core/access';
+import {readDocument} from '../core/reading';
 import {removeContact} from './directory';
 import {RECORDS, type VerifiedRecord} from './documents';
 import {sha256} from './hashes';

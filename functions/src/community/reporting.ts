@@ -1,6 +1,6 @@
 import {Refusal} from '@kithbell/contract/errors';
-import {familyPaths, type Family} from '@kithbell/contract/family';
-import {readDocument, requireAdult, requireMember} from '../core/access';
+import {requireAdult, requireMember} from '../core/access';
+import {readFamily} from '../core/reading';
 import type {Handler, ServerContext} from '../core/types';
 import {spendAllowance} from './allowance';
 import {castVote, withdrawVote} from './votes';
@@ -10,7 +10,7 @@ async function waitFor(
   {db, now, newFamilyWaitMs = 0}: ServerContext,
   familyId: string,
 ): Promise<number> {
-  const family = await readDocument<Family>(db, familyPaths.family(familyId));
+  const family = await readFamily(db, familyId);
   if (!family) {
     throw new Refusal('notMember');
   }

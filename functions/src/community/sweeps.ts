@@ -1,8 +1,9 @@
 import {REPORT_LIFETIME} from '@kithbell/contract/community';
 import type {Query} from 'firebase-admin/firestore';
-import {REPORTS, type Report, type Store} from './documents';
+import {commitUnlessRaced} from '../core/races';
+import type {Store} from '../core/types';
+import {REPORTS, type Report} from './documents';
 import {publishSubjects} from './publish';
-import {commitUnlessRaced} from './races';
 import {adjustTallies} from './tallies';
 
 const PAGE_SIZE = 150;

@@ -6,7 +6,8 @@ import {
   type Firestore,
   type SetOptions,
 } from 'firebase-admin/firestore';
-import {TALLIES, dayOf, type Report, type Store} from './documents';
+import type {Store} from '../core/types';
+import {TALLIES, dayOf, type Report} from './documents';
 import {QUEUE} from './watchList/documents';
 
 /** A transaction or a batch. */

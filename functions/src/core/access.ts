@@ -6,20 +6,11 @@ import {
 } from '@kithbell/contract/family';
 import type {Roster} from '@kithbell/contract/roster';
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
+import {readDocument, readMembership} from './reading';
 import type {Caller} from './types';
 
 export interface Actor extends Membership {
   device: Device;
-}
-
-export async function readDocument<Shape>(
-  db: Firestore,
-  path: string,
-  transaction?: Transaction,
-): Promise<Shape | undefined> {
-  const reference = db.doc(path);
-  const snapshot = await (transaction?.get(reference) ?? reference.get());
-  return snapshot.data() as Shape | undefined;
 }
 
 /** A removed phone keeps its sign-in and knows the ids of its member's other phones, but not their secrets. */
@@ -41,11 +32,7 @@ export async function requireMember(
   caller: Caller,
   transaction?: Transaction,
 ): Promise<Actor> {
-  const membership = await readDocument<Membership>(
-    db,
-    familyPaths.membership(caller.userId),
-    transaction,
-  );
+  const membership = await readMembership(db, caller.userId, transaction);
   if (!membership) {
     throw new Refusal('notMember');
   }

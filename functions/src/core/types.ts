@@ -27,6 +27,9 @@ export interface ServerContext extends ServerOptions {
   reportSecret(): string;
 }
 
+/** Enough for what the operator's command shares with the handlers and jobs. */
+export type Store = Pick<ServerContext, 'db' | 'now'>;
+
 export interface Caller {
   /** From the verified ID token. */
   userId: string;

@@ -1,5 +1,5 @@
 import type {CallInput} from '@kithbell/contract/calls';
-import {familyPaths, type Device} from '@kithbell/contract/family';
+import {type Device} from '@kithbell/contract/family';
 import {grantAddress, keyPaths, type KeyGrant} from '@kithbell/contract/keys';
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
 import {
@@ -8,6 +8,7 @@ import {
   requireVouched,
   type Actor,
 } from '../core/access';
+import {readDevices} from '../core/reading';
 import {sha256} from '../core/sha256';
 import type {Handler} from '../core/types';
 
@@ -16,10 +17,8 @@ export async function readPhones(
   familyId: string,
   transaction: Transaction,
 ): Promise<Map<string, Device>> {
-  const {docs} = await transaction.get(
-    db.collection(familyPaths.devices(familyId)),
-  );
-  return new Map(docs.map(phone => [phone.id, phone.data() as Device]));
+  const phones = await readDevices(db, familyId, transaction);
+  return new Map(phones.map(phone => [phone.id, phone]));
 }
 
 /** The id comes from the verified sender, so that no phone can overwrite another's grant. */

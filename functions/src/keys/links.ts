@@ -9,12 +9,12 @@ import {
   type LinkSide,
 } from '@kithbell/contract/keys';
 import {
-  readDocument,
   requireAdmin,
   requireAdult,
   requireMember,
   requireVouched,
 } from '../core/access';
+import {readDocument} from '../core/reading';
 import type {Handler} from '../core/types';
 import {requirePlace, saveRoster, type Place} from '../membership/roster';
 import {memberOf, withMemberChanged} from '../membership/rosterRules';

@@ -1,8 +1,7 @@
 import {Refusal} from '@kithbell/contract/errors';
-import {familyPaths, type Family} from '@kithbell/contract/family';
 import {keyPaths, type KeyNotice} from '@kithbell/contract/keys';
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
-import {readDocument} from '../core/access';
+import {readDocument, readFamily} from '../core/reading';
 
 interface KeyStanding {
   current: KeyNotice | undefined;
@@ -14,11 +13,7 @@ export async function readKeyStanding(
   familyId: string,
   transaction?: Transaction,
 ): Promise<KeyStanding> {
-  const family = await readDocument<Family>(
-    db,
-    familyPaths.family(familyId),
-    transaction,
-  );
+  const family = await readFamily(db, familyId, transaction);
   const current = await readDocument<KeyNotice>(
     db,
     keyPaths.notice(familyId),

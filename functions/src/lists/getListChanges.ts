@@ -1,5 +1,6 @@
 import {listPaths, type ListDocument} from '@kithbell/contract/lists';
 import {requireMember, requireVouched} from '../core/access';
+import {readMatching} from '../core/reading';
 import type {Handler} from '../core/types';
 import {censusIfNeeded} from './tombstones';
 
@@ -13,13 +14,13 @@ export const getListChanges: Handler<'getListChanges'> = async (
   const reader = await requireMember(db, caller);
   requireVouched(reader);
   const {familyId, memberId, mode} = reader;
-  const {docs} = await db
-    .collection(listPaths.entries(familyId))
-    .where('revision', '>', since)
-    .orderBy('revision')
-    .limit(PAGE_SIZE)
-    .get();
-  const changes = docs.map(document => document.data() as ListDocument);
+  const changes = await readMatching<ListDocument>(
+    db
+      .collection(listPaths.entries(familyId))
+      .where('revision', '>', since)
+      .orderBy('revision')
+      .limit(PAGE_SIZE),
+  );
   const isForCaller = (change: ListDocument): boolean =>
     change.removed ||
     !change.personal ||

@@ -1,20 +1,11 @@
 import {Refusal} from '@kithbell/contract/errors';
-import {
-  GrpcStatus,
-  type Firestore,
-  type Transaction,
-} from 'firebase-admin/firestore';
+import {type Firestore, type Transaction} from 'firebase-admin/firestore';
 import {setTimeout as pause} from 'node:timers/promises';
+import {isLostRace} from '../core/races';
 
 /** Each lost race is another editor's success, so this serves a family's ten phones at once. */
 const MAX_TRIES = 10;
 const SPREAD_MS = 100;
-
-const lostRace = (error: unknown): boolean =>
-  error instanceof Error &&
-  'code' in error &&
-  (error.code === GrpcStatus.FAILED_PRECONDITION ||
-    error.code === GrpcStatus.ALREADY_EXISTS);
 
 /**
  * Runs `work` again when another edit moved the head first. Locking the head
@@ -28,7 +19,7 @@ export async function listTransaction<Result>(
     try {
       return await db.runTransaction(work);
     } catch (error) {
-      if (!lostRace(error)) {
+      if (!isLostRace(error)) {
         throw error;
       }
       await pause(Math.random() * SPREAD_MS * tries);

@@ -4,6 +4,7 @@ import {
   type SealedEntry,
 } from '@kithbell/contract/lists';
 import {requireAdmin, requireMember} from '../core/access';
+import {readMatching} from '../core/reading';
 import type {Handler} from '../core/types';
 import {requireCurrentKey} from '../keys/requireCurrentKey';
 import {listTransaction} from './listTransaction';
@@ -38,11 +39,11 @@ export const resealLists: Handler<'resealLists'> = async (
     });
   }
 
-  const {docs} = await db
-    .collection(listPaths.entries(familyId))
-    .where('stranded', '==', false)
-    .where('keyVersion', '<', keyVersion)
-    .limit(ENTRIES_PER_CALL)
-    .get();
-  return docs.map(document => document.data() as SealedEntry);
+  return readMatching<SealedEntry>(
+    db
+      .collection(listPaths.entries(familyId))
+      .where('stranded', '==', false)
+      .where('keyVersion', '<', keyVersion)
+      .limit(ENTRIES_PER_CALL),
+  );
 };

@@ -5,8 +5,8 @@ import {
   type ListHead,
 } from '@kithbell/contract/lists';
 import type {Firestore} from 'firebase-admin/firestore';
-import {readDocument} from '../core/access';
 import {deleteMatching} from '../core/deleteMatching';
+import {readDocument} from '../core/reading';
 
 export async function deleteOldTombstones(
   db: Firestore,

@@ -1,10 +1,10 @@
 import {Refusal} from '@kithbell/contract/errors';
-import {familyPaths, type Family} from '@kithbell/contract/family';
+import {type Family} from '@kithbell/contract/family';
 import {INVITE_ALPHABET, INVITE_CODE_LENGTH} from '@kithbell/contract/invites';
 import {HOUR} from '@kithbell/contract/time';
 import type {Instant} from '@kithbell/contract/vocabulary';
 import {randomInt} from 'node:crypto';
-import {readDocument} from '../core/access';
+import {readDocument, readFamily} from '../core/reading';
 import type {ServerContext} from '../core/types';
 import {
   guessesPath,
@@ -59,12 +59,7 @@ export async function findInvite(
   code: string,
 ): Promise<{invite: Invite; family: Family}> {
   const invite = await guess(context, userId, code);
-  const family =
-    invite &&
-    (await readDocument<Family>(
-      context.db,
-      familyPaths.family(invite.familyId),
-    ));
+  const family = invite && (await readFamily(context.db, invite.familyId));
   if (!invite || !family || !isHonoured(invite, family)) {
     throw new Refusal('codeUnknown');
   }

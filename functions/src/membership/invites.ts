@@ -5,6 +5,7 @@ import {DAY} from '@kithbell/contract/time';
 import type {Transaction} from 'firebase-admin/firestore';
 import {requireAdmin, requireMember} from '../core/access';
 import {deleteMatching} from '../core/deleteMatching';
+import {readMatching} from '../core/reading';
 import type {Caller, Handler, Job, ServerContext} from '../core/types';
 import {isHonoured, newInviteCode} from './inviteCodes';
 import {CODE_GUESSES, invitePath, INVITES, type Invite} from './records';
@@ -26,14 +27,14 @@ async function readAsAdmin(
 ): Promise<{roster: Roster; open: Invite[]}> {
   const {roster, me} = await requirePlace(db, caller, transaction);
   requireAdmin(me);
-  const unused = await transaction.get(
+  const unused = await readMatching<Invite>(
     db
       .collection(INVITES)
       .where('familyId', '==', me.familyId)
       .where('usedBy', '==', null),
+    transaction,
   );
-  const open = unused.docs
-    .map(stored => stored.data() as Invite)
+  const open = unused
     .filter(
       invite => invite.expiresAt > now() && isHonoured(invite, roster.family),
     )

@@ -1,15 +1,19 @@
 import {Refusal} from '@kithbell/contract/errors';
 import {
   familyPaths,
-  type Device,
-  type Family,
   type Member,
   type Membership,
 } from '@kithbell/contract/family';
 import {inOrder, phonesOf, type Roster} from '@kithbell/contract/roster';
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
 import {isDeepStrictEqual} from 'node:util';
-import {hasPhone, readDocument} from '../core/access';
+import {hasPhone} from '../core/access';
+import {
+  readDevices,
+  readFamily,
+  readMembers,
+  readMembership,
+} from '../core/reading';
 import type {Caller, ServerContext} from '../core/types';
 import {
   commitAndErase,
@@ -24,25 +28,13 @@ export async function readRoster(
   familyId: string,
   transaction: Transaction,
 ): Promise<Roster> {
-  const family = await readDocument<Family>(
-    db,
-    familyPaths.family(familyId),
-    transaction,
-  );
-  const members = await transaction.get(
-    db.collection(familyPaths.members(familyId)),
-  );
-  const devices = await transaction.get(
-    db.collection(familyPaths.devices(familyId)),
-  );
+  const family = await readFamily(db, familyId, transaction);
+  const members = await readMembers(db, familyId, transaction);
+  const devices = await readDevices(db, familyId, transaction);
   if (!family) {
     throw new Refusal('notFound');
   }
-  return inOrder({
-    family,
-    members: members.docs.map(stored => stored.data() as Member),
-    devices: devices.docs.map(stored => stored.data() as Device),
-  });
+  return inOrder({family, members, devices});
 }
 
 export interface Place {
@@ -56,11 +48,7 @@ export async function readPlace(
   userId: string,
   transaction: Transaction,
 ): Promise<Place | null> {
-  const membership = await readDocument<Membership>(
-    db,
-    familyPaths.membership(userId),
-    transaction,
-  );
+  const membership = await readMembership(db, userId, transaction);
   if (!membership) {
     return null;
   }
@@ -147,21 +135,12 @@ export function saveRoster(
 export async function changeRoster(
   context: ServerContext,
   caller: Caller,
-  change: (
-    roster: Roster,
-    me: Member,
-    transaction: Transaction,
-  ) => Roster | Promise<Roster>,
+  change: (roster: Roster, me: Member) => Roster | Promise<Roster>,
 ): Promise<Roster> {
   const {db} = context;
   const {roster} = await commitAndErase(context, async transaction => {
     const {roster: before, me} = await requirePlace(db, caller, transaction);
-    return saveRoster(
-      context,
-      transaction,
-      before,
-      await change(before, me, transaction),
-    );
+    return saveRoster(context, transaction, before, await change(before, me));
   });
   return roster;
 }

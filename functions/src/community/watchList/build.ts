@@ -1,8 +1,8 @@
 import {WATCH_LIST_CAPACITY} from '@kithbell/contract/watchList';
 import {FieldValue} from 'firebase-admin/firestore';
-import type {Store} from '../documents';
+import {commitUnlessRaced} from '../../core/races';
+import type {Store} from '../../core/types';
 import {publishSubjects} from '../publish';
-import {commitUnlessRaced} from '../races';
 import {CANDIDATES, HEAD, QUEUE, headOf} from './documents';
 import {planMoves} from './selection';
 import {writeNextVersion} from './versions';

@@ -1,6 +1,7 @@
 import {isRatedScam} from '@kithbell/contract/community';
 import {shardIndexOf, watchKeyOf} from '@kithbell/contract/watchList';
 import type {Firestore} from 'firebase-admin/firestore';
+import {readMatching} from '../../core/reading';
 import type {PublishedSubject} from '../publish';
 import {CANDIDATES, type Candidate, type Head} from './documents';
 
@@ -53,18 +54,18 @@ async function rateChanged(
 }
 
 /** Those nearest the cut: the oldest on the list, or the newest off it. */
-async function nearTheCut(
+function nearTheCut(
   db: Firestore,
   listed: boolean,
   count: number,
 ): Promise<Candidate[]> {
-  const {docs} = await db
-    .collection(CANDIDATES)
-    .where('listed', '==', listed)
-    .orderBy('reportedAt', listed ? 'asc' : 'desc')
-    .limit(count)
-    .get();
-  return docs.map(each => each.data() as Candidate);
+  return readMatching(
+    db
+      .collection(CANDIDATES)
+      .where('listed', '==', listed)
+      .orderBy('reportedAt', listed ? 'asc' : 'desc')
+      .limit(count),
+  );
 }
 
 /**

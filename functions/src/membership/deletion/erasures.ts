@@ -4,9 +4,9 @@ import type {Instant} from '@kithbell/contract/vocabulary';
 import {Filter, type Transaction} from 'firebase-admin/firestore';
 import {randomUUID} from 'node:crypto';
 import {eraseMemberAlerts} from '../../alerts/eraseMemberAlerts';
-import {readDocument} from '../../core/access';
 import {deleteMatching} from '../../core/deleteMatching';
 import {logFailure} from '../../core/logFailure';
+import {readMembership} from '../../core/reading';
 import type {Job, ServerContext} from '../../core/types';
 import {eraseDeviceKeys} from '../../keys/eraseDeviceKeys';
 import {eraseMemberEntries} from '../../lists/eraseMemberEntries';
@@ -92,7 +92,7 @@ async function eraseFromFamily(
 function eraseUser({db}: ServerContext, userId: string): Promise<void> {
   return db.runTransaction(async transaction => {
     // They may since have joined another family, whose records these now are.
-    if (await readDocument(db, familyPaths.membership(userId), transaction)) {
+    if (await readMembership(db, userId, transaction)) {
       return;
     }
     const invites = await transaction.get(

@@ -1,7 +1,7 @@
 import type {Device} from '@kithbell/contract/family';
 import type {DocumentReference} from 'firebase-admin/firestore';
 import {raiseHealthAlert} from '../../alerts/healthAlert';
-import {readDocument} from '../../core/access';
+import {readDocument} from '../../core/reading';
 import type {Job, ServerContext} from '../../core/types';
 import {forEachDue} from '../forEachDue';
 import {readPlace} from '../roster';

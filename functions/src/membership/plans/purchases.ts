@@ -1,9 +1,5 @@
 import {Refusal} from '@kithbell/contract/errors';
-import {
-  familyPaths,
-  type Family,
-  type FamilySubscription,
-} from '@kithbell/contract/family';
+import {familyPaths, type FamilySubscription} from '@kithbell/contract/family';
 import {PLAN_LIMITS} from '@kithbell/contract/plans';
 import {DAY, HOUR} from '@kithbell/contract/time';
 import type {
@@ -12,7 +8,7 @@ import type {
   Subscription,
 } from '@kithbell/contract/vocabulary';
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
-import {readDocument} from '../../core/access';
+import {readFamily} from '../../core/reading';
 import type {ServerContext} from '../../core/types';
 import {PURCHASES, type Purchase} from '../records';
 
@@ -42,11 +38,7 @@ export async function changePurchases(
   familyId: string,
   change: (held: Purchase[]) => Purchase[],
 ): Promise<void> {
-  const family = await readDocument<Family>(
-    db,
-    familyPaths.family(familyId),
-    transaction,
-  );
+  const family = await readFamily(db, familyId, transaction);
   const stored = await transaction.get(
     db.collection(PURCHASES).where('familyId', '==', familyId),
   );

@@ -1,10 +1,7 @@
 import {Refusal} from '@kithbell/contract/errors';
-import {
-  familyPaths,
-  type Family,
-  type Membership,
-} from '@kithbell/contract/family';
-import {readDocument, requireAdult} from '../../core/access';
+import {type Family} from '@kithbell/contract/family';
+import {requireAdult} from '../../core/access';
+import {readDocument, readFamily, readMembership} from '../../core/reading';
 import {sha256} from '../../core/sha256';
 import type {Caller, Handler, ServerContext} from '../../core/types';
 import {findInvite, requireLive} from '../inviteCodes';
@@ -23,13 +20,8 @@ async function familyToUpgrade(
     requireLive(invite, now());
     return family;
   }
-  const membership = await readDocument<Membership>(
-    db,
-    familyPaths.membership(userId),
-  );
-  const family =
-    membership &&
-    (await readDocument<Family>(db, familyPaths.family(membership.familyId)));
+  const membership = await readMembership(db, userId);
+  const family = membership && (await readFamily(db, membership.familyId));
   if (!membership || !family) {
     throw new Refusal('notMember');
   }

@@ -7,13 +7,18 @@ const LOST_RACE: unknown[] = [
   GrpcStatus.ABORTED,
 ];
 
-/** False when a precondition failed: another writer came first, and nothing was written. */
+/** A precondition failed: another writer came first, and nothing was written. */
+export function isLostRace(error: unknown): boolean {
+  return LOST_RACE.includes((error as {code?: unknown}).code);
+}
+
+/** False after a lost race. */
 export async function commitUnlessRaced(batch: WriteBatch): Promise<boolean> {
   try {
     await batch.commit();
     return true;
   } catch (error) {
-    if (LOST_RACE.includes((error as {code?: unknown}).code)) {
+    if (isLostRace(error)) {
       return false;
     }
     throw error;
