@@ -88,7 +88,7 @@ test('restoring finds nothing until the store holds a purchase', async ({
   await expect(part(mom, 'current-plan')).toContainText(/Premium.*1 of 10/);
 });
 
-test('a lapse keeps every phone, stops the web filter and says so', async ({
+test('a lapse keeps every phone, stops the web filter and says so until dismissed', async ({
   stage,
   server,
 }) => {
@@ -110,4 +110,13 @@ test('a lapse keeps every phone, stops the web filter and says so', async ({
   await expect(part(mom, 'current-plan')).toContainText(
     /Free.*3 phones in use on a plan for 2/,
   );
+
+  await tap(grandpa, /^Premium has ended/);
+  await tap(grandpa, 'Carry on with Free');
+  await grandpa.restart();
+  await expect(part(grandpa, 'channel-web')).toContainText(
+    /Off.*needs Premium/,
+  );
+  await expect(shown(grandpa, 'Premium has ended')).toBeHidden();
+  await expect(shown(mom, 'Premium has ended')).toBeVisible();
 });

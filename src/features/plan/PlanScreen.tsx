@@ -9,7 +9,12 @@ import {
   Section,
   Text,
 } from '../../shared/components';
-import {useDates, useHousehold, useServices} from '../../shared/hooks';
+import {
+  useAction,
+  useDates,
+  useHousehold,
+  useServices,
+} from '../../shared/hooks';
 import {Checkout} from '../../shared/upgrade/Checkout';
 import {PremiumFeatures} from '../../shared/upgrade/PremiumFeatures';
 import {DeviceMeter} from './DeviceMeter';
@@ -20,6 +25,7 @@ export function PlanScreen(): ReactElement {
   const {plan} = useServices();
   const {subscription, lapsed} = useStore(plan.state);
   const dates = useDates();
+  const dismissLapse = useAction(plan.dismissLapse);
   const premium = family.planId === 'premium';
   return (
     <Screen title={t('plan.title')}>
@@ -28,6 +34,7 @@ export function PlanScreen(): ReactElement {
           tone="warning"
           title={t('plan.lapsed.title')}
           message={t('plan.lapsed.message')}
+          action={{label: t('plan.lapsed.dismiss'), onPress: dismissLapse.run}}
         />
       )}
       <Card testID="current-plan">
