@@ -60,6 +60,7 @@ export function PhoneCard({member, phone}: Props): ReactElement {
       )}
       {canRemove && (
         <Button
+          variant="outlined"
           tone="danger"
           label={t('family.phone.remove')}
           busy={remove.busy}

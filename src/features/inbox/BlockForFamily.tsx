@@ -36,6 +36,7 @@ export function BlockForFamily({target}: {target: Subject}): ReactElement {
     />
   ) : (
     <Button
+      variant="outlined"
       tone="danger"
       icon="block"
       label={t('inbox.block.action')}
