@@ -70,6 +70,10 @@ test('a shared check gets its answer, and a block for the whole family is pendin
   const [mom, grandpa] = await stage.open({phones: 2, ready: true});
   await scamCheck(grandpa, UNKNOWN_NUMBER);
   await tap(grandpa, 'Share to family');
+  await openAlert(grandpa, 'You asked if this is a scam');
+  await expect(part(grandpa, 'reply')).toContainText('Sent to your family');
+  await tap(grandpa, 'Back');
+  await openTab(grandpa, 'Check');
   await openAlert(mom, 'Grandpa asks if this is a scam');
   await tap(mom, 'Answer Grandpa');
   await tap(mom, 'Send answer');

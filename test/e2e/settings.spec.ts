@@ -78,6 +78,9 @@ test('the phone region decides how your own number is read, and the family can c
   await tap(grandpa, /^Your phone number/);
   await tap(grandpa, 'Remove my number');
   await expect(shown(mom, "Grandpa hasn't shared a number")).toBeVisible();
+  await tap(mom, 'Call from contacts');
+  await mom.answerPrompt('School office');
+  await expect(mom.handoff).toHaveText('Dialled: +12025550141');
 });
 
 test('signing out warns when there is no way back, and an email makes one', async ({

@@ -4,6 +4,7 @@ import {useStore} from 'zustand';
 import {useAppNavigation, useParams} from '../../navigation/routes';
 import type {InboxAlert} from '../../services/alerts/types';
 import {Avatar, Notice, Row, Screen} from '../../shared/components';
+import {OfflineNotice} from '../../shared/family/OfflineNotice';
 import {useHousehold, useServices} from '../../shared/hooks';
 import {AlertActions} from './AlertActions';
 import {AlertEvidence} from './AlertEvidence';
@@ -20,6 +21,7 @@ export function AlertDetailScreen(): ReactElement {
   );
   return (
     <Screen key={alertId} title={t('inbox.alert')}>
+      <OfflineNotice />
       {alert ? <AlertDetail alert={alert} /> : <MissingAlert />}
     </Screen>
   );

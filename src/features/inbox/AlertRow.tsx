@@ -6,8 +6,8 @@ import {alertHeadline} from '../../services/alerts/alertHeadline';
 import type {InboxAlert} from '../../services/alerts/types';
 import {Row, Stack, Text} from '../../shared/components';
 import {useHousehold, useRegion} from '../../shared/hooks';
-import {AlertBadges} from './AlertBadges';
 import {alertLook} from '../../shared/verdict/alertLook';
+import {AlertBadges} from './AlertBadges';
 import {
   describeFacts,
   describeResolution,

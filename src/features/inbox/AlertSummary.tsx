@@ -1,12 +1,14 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {alertHeadline} from '../../services/alerts/alertHeadline';
+import {asksForAnswer} from '../../services/alerts/alertNotice';
 import type {InboxAlert} from '../../services/alerts/types';
 import {Card, CardHeading, Notice, Stack, Text} from '../../shared/components';
 import {useDates, useHousehold} from '../../shared/hooks';
-import {VERDICT_LOOK, type Look} from '../../shared/verdict/looks';
-import {AlertBadges} from './AlertBadges';
 import {alertLook} from '../../shared/verdict/alertLook';
+import {VERDICT_LOOK, type Look} from '../../shared/verdict/looks';
+import {ReplyNotice} from '../../shared/verdict/ReplyNotice';
+import {AlertBadges} from './AlertBadges';
 import {
   describeAdvice,
   describeFacts,
@@ -20,6 +22,7 @@ export function AlertSummary({alert}: {alert: InboxAlert}): ReactElement {
   const household = useHousehold();
   const dates = useDates();
   const resolved = alert.state === 'resolved';
+  const own = alert.memberId === household.me.id;
   return (
     <>
       <Card testID="alert-summary">
@@ -34,10 +37,13 @@ export function AlertSummary({alert}: {alert: InboxAlert}): ReactElement {
         <Text variant="figure" role="heading" aria-level={2}>
           {alertHeadline(t, alert, household)}
         </Text>
-        {!resolved && alert.memberId !== household.me.id && (
-          <Text>{describeAdvice(t, alert)}</Text>
+        {!resolved && !own && (
+          <Text>{describeAdvice(t, alert, household.isAdmin)}</Text>
         )}
       </Card>
+      {!resolved && own && asksForAnswer(alert) && (
+        <ReplyNotice alertId={alert.id} />
+      )}
       {resolved && (
         <Notice
           testID="resolution"

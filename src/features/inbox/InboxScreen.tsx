@@ -11,6 +11,7 @@ import {
   LoadingState,
   Section,
 } from '../../shared/components';
+import {FinishLinkingRow} from '../../shared/family/FinishLinkingRow';
 import {OfflineNotice} from '../../shared/family/OfflineNotice';
 import {
   useAction,
@@ -22,7 +23,6 @@ import {useNeedsLinking} from '../../shared/hooks/useNeedsLinking';
 import {useOnline} from '../../shared/hooks/useOnline';
 import {AlertRow} from './AlertRow';
 import {inboxItems} from './inboxItems';
-import {UnlinkedNotice} from './UnlinkedNotice';
 import {useMarkAllSeen} from './useMarkAllSeen';
 
 export function InboxScreen(): ReactElement {
@@ -58,7 +58,7 @@ export function InboxScreen(): ReactElement {
       header={
         (missesOthers || !connected || status === 'error' || offersMarkAll) && (
           <>
-            {missesOthers && <UnlinkedNotice />}
+            {missesOthers && <FinishLinkingRow why={t('inbox.unlinked')} />}
             <OfflineNotice />
             {connected && status === 'error' && (
               <ErrorState message={t('inbox.error')} onRetry={more.run} />

@@ -4,9 +4,9 @@ import {DAY} from '@kithbell/contract/time';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {EmptyState, ErrorState, LoadingState} from '../../shared/components';
+import {FinishLinkingRow} from '../../shared/family/FinishLinkingRow';
 import {useAction, useServices} from '../../shared/hooks';
 import {useNeedsLinking} from '../../shared/hooks/useNeedsLinking';
-import {UnlinkedNotice} from './UnlinkedNotice';
 
 /** A notification can name an alert on a page that hasn't loaded, so this keeps paging while it shows. */
 export function MissingAlert(): ReactElement {
@@ -24,7 +24,7 @@ export function MissingAlert(): ReactElement {
   }, [canPage]);
 
   if (needsLinking) {
-    return <UnlinkedNotice />;
+    return <FinishLinkingRow why={t('inbox.unlinked')} />;
   }
   if (status === 'error' || more.error) {
     return <ErrorState message={t('inbox.error')} onRetry={more.run} />;

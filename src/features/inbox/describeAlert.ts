@@ -27,8 +27,15 @@ export function describeSource(
 }
 
 /** The notification's advice, except where that says to open the app. */
-export function describeAdvice(t: TFunction, {kind}: InboxAlert): string {
-  return kind === 'kidBlock' || kind === 'question' || kind === 'flagged'
+export function describeAdvice(
+  t: TFunction,
+  {kind}: InboxAlert,
+  isAdmin: boolean,
+): string {
+  if (kind === 'kidBlock') {
+    return t(`inbox.advice.kidBlock.${isAdmin ? 'admin' : 'member'}`);
+  }
+  return kind === 'question' || kind === 'flagged'
     ? t(`inbox.advice.${kind}`)
     : t(`alertNotices.advice.${kind}`);
 }

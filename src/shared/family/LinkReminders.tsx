@@ -5,6 +5,7 @@ import {useAppNavigation} from '../../navigation/routes';
 import {Row} from '../components';
 import {useHousehold, useServices} from '../hooks';
 import {useNeedsLinking} from '../hooks/useNeedsLinking';
+import {FinishLinkingRow} from './FinishLinkingRow';
 
 /** A row for each link that this phone can finish. */
 export function LinkReminders(): ReactElement {
@@ -16,15 +17,7 @@ export function LinkReminders(): ReactElement {
   const waiting = devices.filter(({id}) => linkableDeviceIds.includes(id));
   return (
     <>
-      {needsLinking && (
-        <Row
-          icon="link"
-          tone="warning"
-          title={t('home.unlinked.title')}
-          subtitle={t('home.unlinked.line')}
-          onPress={() => navigate('LinkPhone')}
-        />
-      )}
+      {needsLinking && <FinishLinkingRow why={t('home.unlinked.line')} />}
       {waiting.map(({id, memberId, model}) => (
         <Row
           key={id}

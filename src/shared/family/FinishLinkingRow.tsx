@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../navigation/routes';
-import {Row} from '../../shared/components';
+import {Row} from '../components';
 
-export function UnlinkedNotice(): ReactElement {
+export function FinishLinkingRow({why}: {why: string}): ReactElement {
   const {t} = useTranslation();
   const {navigate} = useAppNavigation();
   return (
@@ -11,7 +11,7 @@ export function UnlinkedNotice(): ReactElement {
       icon="link"
       tone="warning"
       title={t('home.unlinked.title')}
-      subtitle={t('inbox.unlinked')}
+      subtitle={why}
       onPress={() => navigate('LinkPhone')}
     />
   );
