@@ -30,6 +30,11 @@ test('acceptance 2: an invited phone joins and links by digits, and its code wor
   await join(grandpa, code.toLowerCase(), 'Grandpa');
   await radio(mom, 'Essentials').click();
   await expect(radio(mom, 'Essentials')).toContainText('Applied');
+  await grandpa.setAirplaneMode(true);
+  await expect(
+    shown(grandpa, 'Linking carries on once it connects'),
+  ).toBeVisible();
+  await grandpa.setAirplaneMode(false);
   await compareDigits(mom, grandpa);
   await expect(memberCard(mom, 'Grandpa')).toContainText(
     /Essentials mode · 1 phone.*Not protected/,
@@ -51,6 +56,7 @@ test('an invite is shared as a link, revoked, made again and pasted', async ({
   await createFamily(mom);
   await tap(mom, 'Finish later');
   const code = await invite(mom);
+  await expect(shown(mom, /for one person\.\s+Expires: /)).toBeVisible();
   await tap(mom, 'Share invite');
   await expect(mom.handoff).toContainText(`kithbell://join/${code}`);
   await tap(mom, /^Revoke /);

@@ -20,6 +20,9 @@ test('Family shows a channel going off and what to do, and a test alert arrives'
   const card = memberCard(mom, 'Grandpa');
   await openTab(mom, 'Family');
   await expect(card).toContainText(/Protected.*Calls: On/);
+  await tap(mom, /^What the phones can't do/);
+  await expect(shown(mom, 'Hidden numbers may ring')).toBeVisible();
+  await tap(mom, 'Close');
 
   await tap(mom, 'Send a test alert');
   await grandpa.notifications.getByText('Mom sent a test alert').click();
@@ -60,6 +63,12 @@ test("a mode and a block made from afar are pending until the member's phone has
   expect(await mom.ring(UNKNOWN_NUMBER)).toBe('The phone rang.');
   await openFromMore(grandpa, 'Blocklist');
   await expect(part(grandpa, 'list-entry')).toContainText('Added by Mom');
+
+  await mom.setAirplaneMode(true);
+  await expect(shown(mom, 'This phone is offline')).toBeVisible();
+  await radio(mom, 'Full').click();
+  await expect(shown(mom, "We can't reach Kithbell")).toBeVisible();
+  await expect(radio(mom, 'Essentials')).toBeChecked();
 });
 
 test('the admin removes a phone and a member, and can leave only after handing over', async ({
@@ -83,6 +92,7 @@ test('the admin removes a phone and a member, and can leave only after handing o
   // The second tap must neither answer the question nor close it.
   await button(mom, 'Make Grandpa the admin').dblclick();
   await tap(mom, 'Make admin');
+  await expect(shown(mom, 'Grandpa is now the admin')).toBeVisible();
   await expect(button(mom, 'Remove member')).toBeHidden();
   await tap(mom, 'Back');
   await openMember(mom, 'Mom');

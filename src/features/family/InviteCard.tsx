@@ -1,11 +1,9 @@
 import type {ReactElement} from 'react';
 import {
   formatInviteCode,
-  INVITE_LIFETIME,
   inviteLink,
   type OpenInvite,
 } from '@kithbell/contract/invites';
-import {HOUR} from '@kithbell/contract/time';
 import {useTranslation} from 'react-i18next';
 import {
   ActionButton,
@@ -17,17 +15,21 @@ import {
   type ButtonProps,
 } from '../../shared/components';
 import {BigCode} from '../../shared/family/BigCode';
-import {useHousehold, useServices} from '../../shared/hooks';
+import {useDates, useHousehold, useServices} from '../../shared/hooks';
 
 interface Props {
   invite: OpenInvite;
   newCode: ButtonProps;
 }
 
-export function InviteCard({invite: {code}, newCode}: Props): ReactElement {
+export function InviteCard({
+  invite: {code, expiresAt},
+  newCode,
+}: Props): ReactElement {
   const {t} = useTranslation();
   const {handoff} = useServices().core.ports;
   const {family} = useHousehold();
+  const dates = useDates();
   const toast = useToast();
 
   const share = (): Promise<void> =>
@@ -50,7 +52,9 @@ export function InviteCard({invite: {code}, newCode}: Props): ReactElement {
       </Text>
       <BigCode code={code} testID="invite-code" />
       <Text variant="caption" center>
-        {t('family.invite.rule', {hours: INVITE_LIFETIME / HOUR})}
+        {t('family.invite.rule')}
+        {'\n'}
+        {t('family.invite.expires', {when: dates.dateTime(expiresAt)})}
       </Text>
       <ActionButton
         variant="filled"

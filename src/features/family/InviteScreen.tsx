@@ -14,8 +14,8 @@ import {
   Section,
 } from '../../shared/components';
 import {useHousehold, useServices} from '../../shared/hooks';
-import {useUpgrade} from '../../shared/upgrade/UpgradeProvider';
 import {InviteCard} from './InviteCard';
+import {NoRoomNotice} from './NoRoomNotice';
 import {OpenInvites} from './OpenInvites';
 import {useInvites} from './useInvites';
 
@@ -98,28 +98,5 @@ export function InviteScreen(): ReactElement {
       )}
       {open.length > 0 && <OpenInvites invites={open} revoke={revoke} />}
     </Screen>
-  );
-}
-
-function NoRoomNotice(): ReactElement | null {
-  const {t} = useTranslation();
-  const {family, devices} = useHousehold();
-  const {offer} = useUpgrade();
-  const {onSale} = useServices().plan;
-  if (devices.length < family.deviceLimit) {
-    return null;
-  }
-  return family.planId === 'free' ? (
-    <Notice
-      tone="warning"
-      icon="lock"
-      message={t('errors.deviceLimit')}
-      action={{
-        label: t(onSale ? 'plan.upgrade' : 'plan.about'),
-        onPress: () => offer('moreDevices'),
-      }}
-    />
-  ) : (
-    <Notice tone="warning" message={t('errors.familyFull')} />
   );
 }

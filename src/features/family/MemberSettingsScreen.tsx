@@ -7,6 +7,7 @@ import {AdultsOnly} from '../../shared/family/AdultsOnly';
 import {CallMember} from '../../shared/family/CallMember';
 import {modeDelivery} from '../../shared/family/modeDelivery';
 import {ModePicker} from '../../shared/family/ModePicker';
+import {OfflineNotice} from '../../shared/family/OfflineNotice';
 import {useHousehold} from '../../shared/hooks';
 import {deliveryBadge} from '../../shared/lists/deliveryBadge';
 import {MemberBlocks} from './MemberBlocks';
@@ -50,6 +51,7 @@ function MemberSettings({member}: {member: Member}): ReactElement {
     : t('family.mode.adminChooses');
   return (
     <>
+      <OfflineNotice />
       <Card>
         <MemberHeading member={member} health={health} />
         {!isMe && <CallMember memberId={member.id} variant="tinted" />}

@@ -57,6 +57,7 @@ function TransferRow({
   const {t} = useTranslation();
   const {keys} = useServices();
   const {linked} = useStore(keys.state);
+  const toast = useToast();
   const bothLinked =
     linked && phones.some(({concerns}) => !concerns.includes('unlinked'));
   const transfer = useConfirmedAction(
@@ -66,7 +67,10 @@ function TransferRow({
       confirmLabel: t('family.transfer.yes'),
       destructive: true,
     },
-    () => keys.transferAdmin(id),
+    async () => {
+      await keys.transferAdmin(id);
+      toast({message: t('family.transfer.done', {name})});
+    },
   );
   return (
     <Row

@@ -22,7 +22,7 @@ export function Recipients({member}: {member: Member}): ReactElement {
   const {t} = useTranslation();
   const {setTrustedRecipients} = useServices().family;
   const household = useHousehold();
-  const {family, isAdmin} = household;
+  const {family, me, isAdmin} = household;
   const {unlock} = useUpgrade();
   const toast = useToast();
   const chosen = member.trustedRecipientIds;
@@ -57,11 +57,14 @@ export function Recipients({member}: {member: Member}): ReactElement {
   const swaps = canOnlySwap
     ? adults.filter(({id}) => !alerted.includes(id))
     : [];
-  const hint = member.mode === 'essentials' ? 'hintEssentials' : 'hint';
+  const when = member.mode === 'essentials' ? 'whenAsked' : 'whenAtRisk';
+  const whose = member.id === me.id ? 'own' : 'other';
   return (
     <Section
       title={t('family.recipients.title')}
-      hint={t(`family.recipients.${hint}`, {name: member.displayName})}>
+      hint={t(`family.recipients.${when}.${whose}`, {
+        name: member.displayName,
+      })}>
       <RowGroup>
         {adults.map(({id, displayName, role}) => {
           const alwaysTold = role === 'admin' && member.mode === 'kid';

@@ -81,24 +81,22 @@ export function LinkCard({
         </Text>
       )}
       {comparing && (
-        <Button
-          icon="check"
-          label={t('linking.compare.match')}
-          busy={step === 'confirmed'}
-          onPress={confirm.run}
-        />
-      )}
-      {comparing && (
-        <ActionButton
-          tone="danger"
-          label={t('linking.compare.differ')}
-          action={() => keys.rejectLink(device.id)}
-        />
-      )}
-      {comparing && (
-        <Text variant="caption" center>
-          {t('linking.compare.noDigits', {instruction})}
-        </Text>
+        <>
+          <Button
+            icon="check"
+            label={t('linking.compare.match')}
+            busy={step === 'confirmed'}
+            onPress={confirm.run}
+          />
+          <ActionButton
+            tone="danger"
+            label={t('linking.compare.differ')}
+            action={() => keys.rejectLink(device.id)}
+          />
+          <Text variant="caption" center>
+            {t('linking.compare.noDigits', {instruction})}
+          </Text>
+        </>
       )}
       {step === 'failed' && !begin.error && (
         <Button

@@ -1,10 +1,17 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppNavigation, useParams} from '../../navigation/routes';
-import {Button, EmptyState, Screen, Section} from '../../shared/components';
+import {
+  Button,
+  EmptyState,
+  Notice,
+  Screen,
+  Section,
+} from '../../shared/components';
 import {FreshStartNotice} from '../../shared/family/FreshStartNotice';
 import {ModePicker} from '../../shared/family/ModePicker';
 import {useHousehold, useServices} from '../../shared/hooks';
+import {useOnline} from '../../shared/hooks/useOnline';
 import {LinkCard} from './LinkCard';
 import {useLinking} from './useLinking';
 
@@ -15,6 +22,7 @@ export function LinkPhoneScreen(): ReactElement {
   const {devices, members, me, isAdmin} = useHousehold();
   const deviceId =
     useParams<'LinkPhone'>()?.deviceId ?? core.identity.deviceId();
+  const online = useOnline();
   const linking = useLinking(deviceId);
   const device = devices.find(({id}) => id === deviceId);
   const member = members.find(({id}) => id === device?.memberId);
@@ -40,6 +48,9 @@ export function LinkPhoneScreen(): ReactElement {
   );
   return (
     <Screen title={t('linking.title')} footer={footer}>
+      {!online && !finished && (
+        <Notice icon="offline" tone="warning" message={t('linking.offline')} />
+      )}
       <LinkCard device={device} {...linking} />
       {!linking.digits && <FreshStartNotice />}
       {isAdmin && member.id !== me.id && (

@@ -3,7 +3,13 @@ import type {Member} from '@kithbell/contract/family';
 import {phonesOf} from '@kithbell/contract/roster';
 import {MODES, type Mode} from '@kithbell/contract/vocabulary';
 import {useTranslation} from 'react-i18next';
-import {ChoiceRow, RowGroup, Text, useConfirm} from '../components';
+import {
+  ChoiceRow,
+  RowGroup,
+  Text,
+  useConfirm,
+  type BadgeProps,
+} from '../components';
 import {useAction, useHousehold, useServices} from '../hooks';
 import {deliveryBadge} from '../lists/deliveryBadge';
 import {kidModeGaps} from './kidModeGaps';
@@ -17,8 +23,12 @@ export function ModePicker({member}: {member: Member}): ReactElement {
   const household = useHousehold();
   const confirm = useConfirm();
   const [needsNumber, setNeedsNumber] = useState(false);
+  const [asked, setAsked] = useState(member.mode);
   const name = member.displayName;
-  const setMode = useAction((mode: Mode) => family.setMode(member.id, mode));
+  const setMode = useAction((mode: Mode) => {
+    setAsked(mode);
+    return family.setMode(member.id, mode);
+  });
 
   const agreesTo = (change: 'enterKid' | 'leaveKid'): Promise<boolean> =>
     confirm({
@@ -45,7 +55,10 @@ export function ModePicker({member}: {member: Member}): ReactElement {
 
   const modes = MODES.filter(mode => mode !== 'kid' || member.role !== 'admin');
   const kidGaps = kidModeGaps(phonesOf(household, member.id));
-  const delivery = deliveryBadge(t, modeDelivery(household, member));
+  const badges: Partial<Record<Mode, BadgeProps>> = {
+    [member.mode]: deliveryBadge(t, modeDelivery(household, member)),
+    ...(setMode.busy && {[asked]: {label: t('family.mode.saving')}}),
+  };
   return (
     <>
       <RowGroup role="radiogroup" aria-label={t('family.mode.title')}>
@@ -55,7 +68,7 @@ export function ModePicker({member}: {member: Member}): ReactElement {
             title={t(`family.mode.${mode}.name`)}
             subtitle={t(`family.mode.${mode}.line`)}
             selected={mode === member.mode}
-            badge={mode === member.mode ? delivery : undefined}
+            badge={badges[mode]}
             disabled={setMode.busy}
             onPress={() => choose(mode)}>
             {mode === 'kid' &&
