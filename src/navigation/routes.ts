@@ -1,3 +1,4 @@
+import type {ProtectedChannel} from '@kithbell/contract/vocabulary';
 import type {NavigatorScreenParams, RouteProp} from '@react-navigation/native';
 import {useNavigation, useRoute} from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
@@ -27,8 +28,9 @@ export type StackParams = {
   /** The permission steps as the last part of setting up. */
   Setup: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Permissions: undefined;
-  Activity: {channel?: 'call' | 'sms' | 'web'} | undefined;
+  /** With a channel, it asks only for what that channel needs. */
+  Permissions: {channel: ProtectedChannel} | undefined;
+  Activity: {channel: ProtectedChannel} | undefined;
   EventDetail: {eventId: string};
   Blocklist: undefined;
   LinkPhone: {deviceId?: string} | undefined;
@@ -46,7 +48,7 @@ export type StackParams = {
 
 type AllParams = StackParams & TabParams;
 
-export type AppNavigation = NativeStackNavigationProp<StackParams>;
+type AppNavigation = NativeStackNavigationProp<StackParams>;
 
 export function useAppNavigation(): AppNavigation {
   return useNavigation<AppNavigation>();

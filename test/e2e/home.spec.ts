@@ -31,23 +31,41 @@ test("the organiser's Home lists who needs them, until that is dealt with", asyn
   await expect(needs).toHaveCount(0);
 });
 
-test('"Fix this now" walks through the steps that were left for later', async ({
+test('"Fix this now" walks through the steps that were refused or left for later, and a channel asks for its own', async ({
   stage,
 }) => {
   const [phone] = await stage.open();
   await createFamily(phone);
+  await tap(phone, 'Turn on');
+  await phone.answerPrompt('Deny');
+  await expect(part(phone, 'consent')).toContainText('Contacts');
   await tap(phone, 'Skip');
   await tap(phone, 'Finish later');
   await tap(phone, 'Fix this now');
-  for (const step of ['Call screening', 'Contacts']) {
+  for (const [step, ask] of [
+    ['Call screening', 'Open settings'],
+    ['Contacts', 'Turn on'],
+  ]) {
     await expect(part(phone, 'consent')).toContainText(step);
-    await tap(phone, 'Turn on');
+    await tap(phone, ask);
     await phone.answerPrompt('Allow');
   }
   await tap(phone, 'Back');
   await expect(part(phone, 'channel-call')).toContainText(
     'Scam calls are blocked',
   );
+
+  await part(phone, 'channel-web').click();
+  await expect(part(phone, 'consent')).toContainText('Web filter');
+  await tap(phone, 'Turn on');
+  await phone.answerPrompt('Allow');
+  await expect(part(phone, 'step-web')).toContainText(/Granted.*needs Premium/);
+  await tap(phone, 'Back');
+
+  await part(phone, 'tip').scrollIntoViewIfNeeded();
+  await expect(part(phone, 'protection-status')).not.toBeInViewport();
+  await openTab(phone, 'Home');
+  await expect(part(phone, 'protection-status')).toBeInViewport();
 });
 
 test('a lost sign-in shows on Home and in the Inbox, and leads back in', async ({

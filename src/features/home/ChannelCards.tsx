@@ -43,7 +43,7 @@ function ChannelCard({channel}: {channel: ProtectedChannel}): ReactElement {
     } else if (status === 'notInMode') {
       navigation.navigate('MemberSettings', {memberId: me.id});
     } else {
-      navigation.navigate('Permissions');
+      navigation.navigate('Permissions', {channel});
     }
   }
 

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {PermissionKind} from '../../ports/Permissions';
 import {webFilterLock} from '../../services/coverage/channels';
+import type {PermissionStep} from '../../services/coverage/types';
 import {
   ActionRow,
   Button,
@@ -10,24 +10,29 @@ import {
   Stack,
   Text,
 } from '../../shared/components';
-import {useAction, useHousehold, useServices} from '../../shared/hooks';
+import {useAction, useServices} from '../../shared/hooks';
+import {useDuty} from './useDuty';
 
 interface Props {
-  kind: PermissionKind;
+  step: PermissionStep;
   onAnswered: () => void;
 }
 
 /** Says what a permission is for and where its data stays, before the system asks. */
-export function Consent({kind, onAnswered}: Props): ReactElement {
+export function Consent({
+  step: {kind, status},
+  onAnswered,
+}: Props): ReactElement {
   const {t} = useTranslation();
-  const {coverage, core} = useServices();
-  const {me, family} = useHousehold();
-  const {platform} = core.ports.phone;
-  const lock =
-    kind === 'web' &&
-    webFilterLock({platform, mode: me.mode, planId: family.planId});
+  const {coverage} = useServices();
+  const duty = useDuty();
+  const lock = kind === 'web' && webFilterLock(duty);
+  // After a refusal, the system may not ask again.
+  const denied = status === 'denied';
+  // An iPhone's other steps are switches in Settings, so their directions still hold.
+  const wasPrompt = duty.platform === 'android' || kind === 'notify';
   const answer = useAction(
-    async (choice: 'request' | 'skip') => {
+    async (choice: 'request' | 'openSettings' | 'skip') => {
       await coverage[choice](kind);
       onAnswered();
     },
@@ -41,7 +46,11 @@ export function Consent({kind, onAnswered}: Props): ReactElement {
           {t(`coverage.step.${kind}.privacy`)}
         </Point>
         <Point icon="device" variant="caption">
-          {t(`coverage.step.${kind}.how.${platform}`)}
+          {t(
+            denied && wasPrompt
+              ? 'coverage.deniedBefore'
+              : `coverage.step.${kind}.how.${duty.platform}`,
+          )}
         </Point>
         {lock && (
           <Point icon="info" variant="caption">
@@ -58,9 +67,9 @@ export function Consent({kind, onAnswered}: Props): ReactElement {
           onPress={() => answer.run('skip')}
         />
         <Button
-          label={t('coverage.turnOn')}
+          label={t(denied ? 'coverage.openSettings' : 'coverage.turnOn')}
           busy={answer.busy}
-          onPress={() => answer.run('request')}
+          onPress={() => answer.run(denied ? 'openSettings' : 'request')}
         />
       </ActionRow>
     </Stack>

@@ -1,6 +1,5 @@
 import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 import {useAppNavigation} from '../../navigation/routes';
 import {ActionButton, Screen, Text} from '../../shared/components';
 import {useServices} from '../../shared/hooks';
@@ -23,9 +22,10 @@ function useLinkingFirst(): void {
 
 export function SetupScreen(): ReactElement {
   const {t} = useTranslation();
-  const {coverage, settings} = useServices();
-  const steps = useStore(coverage.state, state => state.steps);
-  const {next, moveOnFrom, scroll} = useNextStep(['notAsked', 'unknown']);
+  const {settings} = useServices();
+  const {next, moveOnFrom, scroll} = useNextStep(
+    ({status}) => status === 'notAsked' || status === 'unknown',
+  );
   const finish = (): Promise<void> => settings.update({setupDone: true});
   useLinkingFirst();
 
@@ -44,7 +44,7 @@ export function SetupScreen(): ReactElement {
       }>
       {next ? (
         <>
-          <StepCard kind={next} onAnswered={moveOnFrom} />
+          <StepCard step={next} onAnswered={moveOnFrom} />
           {/* In the footer, large text would leave this the only button in sight. */}
           <ActionButton
             variant="quiet"
@@ -55,7 +55,7 @@ export function SetupScreen(): ReactElement {
       ) : (
         <Text>{t('coverage.changeLater')}</Text>
       )}
-      <StepList steps={steps} />
+      <StepList />
       <PhoneLimits />
     </Screen>
   );

@@ -1,7 +1,8 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import type {PermissionKind} from '../../ports/Permissions';
+import {useStore} from 'zustand';
+import {webFilterLock} from '../../services/coverage/channels';
 import type {PermissionStep} from '../../services/coverage/types';
 import {
   ActionButton,
@@ -15,6 +16,7 @@ import {useServices} from '../../shared/hooks';
 import {space} from '../../shared/theme';
 import {Consent} from './Consent';
 import {PERMISSION_ICON, STEP_LOOK} from './permissionLooks';
+import {useDuty} from './useDuty';
 
 function StepRow({
   kind,
@@ -23,10 +25,11 @@ function StepRow({
 }: PermissionStep & {onAsk: () => void}): ReactElement {
   const {t} = useTranslation();
   const {coverage} = useServices();
+  const lock = webFilterLock(useDuty());
   const title = t(`coverage.step.${kind}.title`);
   const lost = t(`coverage.step.${kind}.lost`);
   const subtitles = {
-    granted: undefined,
+    granted: kind === 'web' && lock ? t(`coverage.lock.${lock}`) : undefined,
     notAsked: undefined,
     denied: lost,
     skipped: lost,
@@ -56,9 +59,10 @@ function StepRow({
   );
 }
 
-export function StepList({steps}: {steps: PermissionStep[]}): ReactElement {
+export function StepList(): ReactElement {
   const {t} = useTranslation();
-  const [asking, setAsking] = useState<PermissionKind | null>(null);
+  const steps = useStore(useServices().coverage.state, state => state.steps);
+  const [asking, setAsking] = useState<PermissionStep | null>(null);
   const close = (): void => setAsking(null);
   if (steps.length === 0) {
     return <LoadingState label={t('coverage.reading')} />;
@@ -67,19 +71,15 @@ export function StepList({steps}: {steps: PermissionStep[]}): ReactElement {
     <>
       <RowGroup>
         {steps.map(step => (
-          <StepRow
-            key={step.kind}
-            {...step}
-            onAsk={() => setAsking(step.kind)}
-          />
+          <StepRow key={step.kind} {...step} onAsk={() => setAsking(step)} />
         ))}
       </RowGroup>
       {asking && (
         <Sheet
           visible
-          title={t(`coverage.step.${asking}.title`)}
+          title={t(`coverage.step.${asking.kind}.title`)}
           onClose={close}>
-          <Consent kind={asking} onAnswered={close} />
+          <Consent step={asking} onAnswered={close} />
         </Sheet>
       )}
     </>
