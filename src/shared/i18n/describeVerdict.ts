@@ -141,7 +141,7 @@ export function describeNextStep(
   return t(`verdict.nextStep.${nextStep}`, {name: realContact?.name ?? ''});
 }
 
-/** How old the reports behind an offline check are. Null when they are fresh or there are none. */
+/** What an offline check had to go on. Null when its reports are fresh. */
 export function describeFreshness(
   t: TFunction,
   {parts, offline}: CheckResult,
@@ -149,8 +149,11 @@ export function describeFreshness(
 ): string | null {
   const stale = parts.some(part => part.reputation?.stale);
   const times = parts.flatMap(part => part.reputation?.fetchedAt ?? []);
-  if (times.length === 0 || !(offline || stale)) {
+  if (!offline && !stale) {
     return null;
+  }
+  if (times.length === 0) {
+    return t('verdict.noSavedAnswer');
   }
   const when = dates.ago(Math.min(...times));
   return t(stale ? 'verdict.staleAnswer' : 'verdict.savedAnswer', {when});

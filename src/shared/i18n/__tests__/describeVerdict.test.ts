@@ -49,3 +49,11 @@ test('a record gives its owner, source and date, and an old answer its age', () 
   );
   expect(describeFreshness(t, result, dates)).toMatch(/^Stale: .* 9 days ago/);
 });
+
+test('an offline check with no saved answer says what it could not look at', () => {
+  const result = verdictOn(call(CALLER), {[CALLER]: {}});
+  result.parts[0].reputation = null;
+  expect(describeFreshness(t, {...result, offline: true}, dates)).toMatch(
+    /records couldn't be reached/,
+  );
+});
