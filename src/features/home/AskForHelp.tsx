@@ -11,7 +11,7 @@ import {
   Text,
   Touchable,
 } from '../../shared/components';
-import {useAction, useHousehold, useServices} from '../../shared/hooks';
+import {useAction, useHousehold, useNow, useServices} from '../../shared/hooks';
 import {makeStyles, radius, space} from '../../shared/theme';
 import {ReplyNotice} from '../../shared/verdict/ReplyNotice';
 
@@ -40,11 +40,14 @@ function CallAdult({
 export function AskForHelp(): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {alerts, core} = useServices();
+  const {alerts} = useServices();
   const household = useHousehold();
+  const now = useNow();
   const ask = useAction(() => alerts.signal('help'));
-  const latest = useStore(alerts.state, inbox =>
-    inbox.alerts.find(({kind}) => kind === 'help'),
+  const recent = useStore(alerts.state, inbox =>
+    inbox.alerts.find(
+      ({kind, createdAt}) => kind === 'help' && now - createdAt < FOLLOW_FOR,
+    ),
   );
   return (
     <Stack>
@@ -53,13 +56,14 @@ export function AskForHelp(): ReactElement {
         <Text variant="display" color="onAccent" center>
           {t('home.kid.ask')}
         </Text>
-        <Text color="onAccent" center>
-          {t('home.kid.askLine')}
-        </Text>
+        {/* It gives way, so that with large text the reply is still in sight. */}
+        {!recent && (
+          <Text color="onAccent" center>
+            {t('home.kid.askLine')}
+          </Text>
+        )}
       </Touchable>
-      {latest && core.now() - latest.createdAt < FOLLOW_FOR && (
-        <ReplyNotice alertId={latest.id} />
-      )}
+      {recent && <ReplyNotice alertId={recent.id} />}
       <ActionRow>
         {otherAdults(household, household.me.id).map(({id, displayName}) => (
           <CallAdult key={id} memberId={id} name={displayName} />

@@ -5,7 +5,7 @@ import {useHousehold} from '../../shared/hooks';
 import {AdultHome} from './AdultHome';
 import {KidHome} from './KidHome';
 
-/** The header doesn't scroll, so a longer name would crowd out the screen. */
+/** A longer name would crowd out the screen. */
 const LONGEST_GREETED = 16;
 
 export function HomeScreen(): ReactElement {

@@ -30,10 +30,11 @@ export function TodayCounts(): ReactElement {
             <Card
               key={name}
               testID={`count-${channel}`}
-              style={!largeText && styles.tile}
+              style={largeText ? styles.line : styles.tile}
               onPress={() => navigation.navigate('Activity', {channel})}>
               <Text
                 variant="title"
+                style={styles.count}
                 color={known && today[name] > 0 ? 'accent' : 'secondary'}>
                 {known ? today[name] : '–'}
               </Text>
@@ -55,6 +56,8 @@ export function TodayCounts(): ReactElement {
 
 const styles = StyleSheet.create({
   tiles: {alignItems: 'stretch'},
+  line: {flexDirection: 'row', alignItems: 'center'},
+  count: {flexShrink: 0},
   tile: {
     flex: 1,
     alignItems: 'center',
