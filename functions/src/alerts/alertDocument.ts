@@ -3,10 +3,13 @@ import {
   alertsPath,
   type Alert,
 } from '@kithbell/contract/alerts';
+import {
+  chooseRecipients,
+  type AlertAudience,
+} from '@kithbell/contract/recipients';
 import type {Instant} from '@kithbell/contract/vocabulary';
 import type {Transaction} from 'firebase-admin/firestore';
 import type {Store} from '../core/types';
-import {chooseRecipients, type AlertAudience} from './recipients';
 
 type AlertFacts = Pick<
   Alert,

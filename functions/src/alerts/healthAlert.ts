@@ -1,10 +1,10 @@
 import type {HealthAlertKind} from '@kithbell/contract/alerts';
+import type {AlertAudience} from '@kithbell/contract/recipients';
 import type {ProtectedChannel} from '@kithbell/contract/vocabulary';
 import type {Transaction} from 'firebase-admin/firestore';
 import {randomUUID} from 'node:crypto';
 import type {Store} from '../core/types';
 import {createAlert} from './alertDocument';
-import type {AlertAudience} from './recipients';
 
 export interface HealthProblem {
   kind: HealthAlertKind;

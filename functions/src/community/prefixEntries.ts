@@ -3,7 +3,7 @@ import type {Firestore} from 'firebase-admin/firestore';
 import {TALLIES, type Tally, type VerifiedRecord} from './documents';
 
 /** A million subjects average one a prefix. Only made-up hashes get near this. */
-export const MAX_PREFIX_ENTRIES = 200;
+const MAX_PREFIX_ENTRIES = 200;
 
 export function entryOf(
   subjectHash: string,

@@ -4,7 +4,7 @@ import {
   type Device,
   type Member,
 } from '@kithbell/contract/family';
-import {recipientsOnPlan} from '@kithbell/contract/plans';
+import {chooseRecipients} from '@kithbell/contract/recipients';
 import {phonesOf, type Roster} from '@kithbell/contract/roster';
 import type {Instant, ProtectedChannel} from '@kithbell/contract/vocabulary';
 
@@ -30,17 +30,9 @@ const WORST_FIRST: HealthProblem['kind'][] = [
   'slowAlerts',
 ];
 
-/** A child's blocks always reach the admin, whoever else is chosen. */
-export function receivesAlerts(
-  {family, members}: Roster,
-  member: Member,
-): boolean {
-  return members.some(
-    other =>
-      (other.mode === 'kid' && member.role === 'admin') ||
-      recipientsOnPlan(other.trustedRecipientIds, family.planId).includes(
-        member.id,
-      ),
+function receivesAlerts(roster: Roster, member: Member): boolean {
+  return roster.members.some(other =>
+    chooseRecipients(roster, other.id, 'scam').includes(member.id),
   );
 }
 
