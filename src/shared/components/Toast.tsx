@@ -22,7 +22,7 @@ import {Appear} from './Appear';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-export interface ToastMessage {
+interface ToastMessage {
   message: string;
   failed?: boolean;
   onUndo?: () => void;

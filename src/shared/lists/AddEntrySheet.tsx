@@ -12,7 +12,8 @@ import {
   useToast,
 } from '../components';
 import {useParsedField} from '../forms/useField';
-import {useAction, useHousehold, useRegion, useServices} from '../hooks';
+import {useForm} from '../forms/useForm';
+import {useHousehold, useRegion, useServices} from '../hooks';
 
 interface Props {
   visible: boolean;
@@ -35,33 +36,26 @@ export function AddEntrySheet({
   const toast = useToast();
   const field = useParsedField(text => parseBlocklistEntry(text, region));
   const [forFamily, setForFamily] = useState(false);
-  const add = useAction(
-    async () => {
-      const subject = field.read();
-      if (subject) {
-        await lists.block(subject, forFamily ? WHOLE_FAMILY : memberId);
-        field.props.onChangeText('');
-        setForFamily(false);
-        toast({
-          message: t('blocklist.blocked', {
-            subject: formatSubject(subject, region),
-          }),
-        });
-        onAdded();
-      }
-    },
-    {inline: true},
-  );
+  const form = useForm({subject: field}, async ({subject}) => {
+    await lists.block(subject, forFamily ? WHOLE_FAMILY : memberId);
+    field.props.onChangeText('');
+    setForFamily(false);
+    toast({
+      message: t('blocklist.blocked', {
+        subject: formatSubject(subject, region),
+      }),
+    });
+    onAdded();
+  });
   return (
     <Sheet visible={visible} title={t('blocklist.add.title')} onClose={onClose}>
       <TextField
-        {...field.props}
+        {...form.input('subject')}
         autoFocus
         label={t('blocklist.add.label')}
         hint={t('blocklist.add.hint')}
         autoCapitalize="none"
         autoCorrect={false}
-        onSubmitEditing={() => add.run()}
       />
       {members.length > 1 && (
         <SwitchRow
@@ -70,12 +64,12 @@ export function AddEntrySheet({
           onChange={setForFamily}
         />
       )}
-      {add.error && <ErrorState message={add.error} />}
+      {form.error && <ErrorState message={form.error} />}
       <Button
         icon="block"
         label={t('check.block')}
-        busy={add.busy}
-        onPress={add.run}
+        busy={form.busy}
+        onPress={form.submit}
       />
     </Sheet>
   );

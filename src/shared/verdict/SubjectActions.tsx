@@ -9,6 +9,7 @@ import {useRegion, useServices} from '../hooks';
 import {useConfirmTrust} from '../lists/useConfirmTrust';
 import {useRemoveEntries} from '../lists/useRemoveEntries';
 import {BlockButton} from './BlockButton';
+import {senderToBlock} from './senderToBlock';
 import {StandingNotes} from './StandingNotes';
 import {useStanding} from './useStanding';
 
@@ -27,20 +28,11 @@ export function SubjectActions({event, target, past}: Props): ReactElement {
   const standing = useStanding(target);
   const subject = formatSubject(target, useRegion());
   const {safeMarks, report} = standing;
-  const {parts} = event.result;
   const warned = warns(event.result);
-  const sender = parts.find(
-    ({role, reportable, verdict}) =>
-      role === 'sender' && reportable && verdict !== 'safe',
-  )?.subject;
+  const sender = senderToBlock(event.result);
   const reported = report !== undefined && report.status !== 'refused';
   const flagged = event.userOverride === 'flagged';
-
-  async function onceSure(trust: () => Promise<void>): Promise<void> {
-    if (!warned || (await confirmTrust(target))) {
-      await trust();
-    }
-  }
+  const markedSafe = safeMarks.length > 0;
 
   /** A refusal that stands in the notes below needs no toast on top of it. */
   function unlessNoted(error: unknown): void {
@@ -50,43 +42,32 @@ export function SubjectActions({event, target, past}: Props): ReactElement {
     }
   }
 
-  const trustButton = past ? (
-    warned && (
-      <ActionButton
-        icon="shieldCheck"
-        label={t('check.falseAlarm')}
-        action={() =>
-          onceSure(() => protection.reportFalseAlarm(event).catch(unlessNoted))
-        }
-      />
-    )
-  ) : (
-    <ActionButton
-      icon="shieldCheck"
-      label={t('check.markSafe')}
-      action={() => onceSure(() => lists.markSafe(target))}
-    />
-  );
+  function reportScam(): Promise<void> {
+    const sent = past ? protection.flag(event) : reports.report(target, 'scam');
+    return sent.catch(unlessNoted);
+  }
+
+  async function trust(): Promise<void> {
+    if (warned && !(await confirmTrust(target))) {
+      return;
+    }
+    await (past
+      ? protection.reportFalseAlarm(event).catch(unlessNoted)
+      : lists.markSafe(target));
+  }
 
   return (
     <Stack gap="sm">
-      {parts.length > 1 && (
+      {event.result.parts.length > 1 && (
         <Text variant="caption">{t('check.actsOn', {subject})}</Text>
       )}
       <ActionRow>
         <BlockButton subject={target} />
-        {past && !flagged && (
+        {!(past ? flagged : reported) && (
           <ActionButton
             icon="flag"
-            label={t('check.flag')}
-            action={() => protection.flag(event).catch(unlessNoted)}
-          />
-        )}
-        {!past && !reported && (
-          <ActionButton
-            icon="flag"
-            label={t('check.report')}
-            action={() => reports.report(target, 'scam').catch(unlessNoted)}
+            label={t(past ? 'check.flag' : 'check.report')}
+            action={reportScam}
           />
         )}
         {reported && (
@@ -96,20 +77,23 @@ export function SubjectActions({event, target, past}: Props): ReactElement {
             action={() => reports.withdraw(target)}
           />
         )}
-        {safeMarks.length > 0 ? (
+        {markedSafe && (
           <ActionButton
             icon="undo"
             label={t('check.unmark')}
             action={() => removeEntries(safeMarks)}
           />
-        ) : (
-          trustButton
+        )}
+        {!markedSafe && (warned || !past) && (
+          <ActionButton
+            icon="shieldCheck"
+            label={t(past ? 'check.falseAlarm' : 'check.markSafe')}
+            action={trust}
+          />
         )}
       </ActionRow>
       <StandingNotes {...standing} flagged={flagged} />
-      {warned && sender && sender.value !== target.value && (
-        <BlockButton subject={sender} isSender />
-      )}
+      {sender && <BlockButton subject={sender} isSender />}
     </Stack>
   );
 }
