@@ -156,13 +156,15 @@ test("Share to family brings a relative's answer back, and shares no live link",
 }) => {
   const [mom, grandpa] = await stage.open({phones: 2, ready: true});
   await scamCheck(grandpa, SCAM_LINK);
-  const held = Promise.withResolvers<void>();
-  await page.route('**/postAlert', route =>
-    held.promise.then(() => route.continue()),
+  await page.route(
+    '**/postAlert',
+    async route => {
+      await expect(part(grandpa, 'reply')).toContainText('Sending…');
+      await route.continue();
+    },
+    {times: 1},
   );
   await tap(grandpa, 'Share to family');
-  await expect(part(grandpa, 'reply')).toContainText('Sending…');
-  held.resolve();
   await expect(part(grandpa, 'reply')).toContainText('Sent to your family');
   await tap(grandpa, 'Send with another app');
   await expect(grandpa.handoff).toContainText('parcel-fees[.]example');
