@@ -1,18 +1,15 @@
-import {z} from 'zod';
-
-const setting = z.string().trim().min(1);
-
-const schema = z.object({
-  apiKey: setting,
-  projectId: setting,
-  appId: setting,
+// Checked without zod: this runs at every launch, and a ringing call would wait for it to load.
+const SETTINGS = {
+  apiKey: /./,
+  projectId: /./,
+  appId: /./,
   // Every call carries the user's ID token, so nothing but https will do.
-  functionsUrl: setting
-    .regex(/^https:\/\/[a-z\d.-]+(:\d+)?(\/[\w./-]*)?$/i)
-    .transform(url => url.replace(/\/+$/, '')),
-});
+  functionsUrl: /^https:\/\/[a-z\d.-]+(:\d+)?(\/[\w./-]*)?$/i,
+};
 
-export type FirebaseConfig = z.output<typeof schema>;
+type Setting = keyof typeof SETTINGS;
+
+export type FirebaseConfig = Record<Setting, string>;
 
 export type ConfigResult = {config: FirebaseConfig} | {problem: string};
 
@@ -24,12 +21,25 @@ export function readFirebaseConfig(contents: unknown): ConfigResult {
         'firebase.config.json is missing or is not JSON. Copy firebase.config.example.json to that name, fill it in and build again.',
     };
   }
-  const parsed = schema.safeParse(Object.assign({}, contents));
-  if (parsed.success) {
-    return {config: parsed.data};
+  const written: Partial<Record<Setting, unknown>> = Object(contents);
+  function read(name: Setting): string {
+    const value = written[name];
+    return typeof value === 'string' ? value.trim() : '';
   }
-  const fields = new Set(parsed.error.issues.map(issue => issue.path[0]));
+  const invalid = (Object.keys(SETTINGS) as Setting[]).filter(
+    name => !SETTINGS[name].test(read(name)),
+  );
+  if (invalid.length > 0) {
+    return {
+      problem: `firebase.config.json needs a valid ${invalid.join(', ')}. Fill it in and build again.`,
+    };
+  }
   return {
-    problem: `firebase.config.json needs a valid ${[...fields].join(', ')}. Fill it in and build again.`,
+    config: {
+      apiKey: read('apiKey'),
+      projectId: read('projectId'),
+      appId: read('appId'),
+      functionsUrl: read('functionsUrl').replace(/\/+$/, ''),
+    },
   };
 }
