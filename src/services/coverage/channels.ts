@@ -29,7 +29,7 @@ export function webFilterLock({
   return PLAN_LIMITS[planId].webFilter ? null : 'needsPremium';
 }
 
-function permissionsNeeded(
+export function permissionsNeeded(
   channel: ProtectedChannel,
   {platform, mode}: Pick<Duty, 'platform' | 'mode'>,
 ): PermissionKind[] {
