@@ -1,19 +1,42 @@
+import {PLATFORMS} from '@kithbell/contract/vocabulary';
 import assert from 'node:assert/strict';
 import {execFileSync} from 'node:child_process';
-import {mkdirSync, readFileSync} from 'node:fs';
-import {join, relative} from 'node:path';
+import {
+  copyFileSync,
+  mkdirSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync,
+} from 'node:fs';
+import {join, relative, resolve} from 'node:path';
 import {bundleFunctions} from '../../functions/bundle';
+import {checkLaunch} from './launch';
+import {CONFIG} from './signedIn';
 
 const OUTPUT = join(__dirname, 'build');
+const ENTRY_FOLDER = join(OUTPUT, 'app');
 
-function bundleApp(platform: string): string[] {
-  const bundle = join(OUTPUT, `${platform}.js`);
+/** The entry reads the firebase.config.json beside it, so a copy of it gets a folder of its own. */
+function copyEntry() {
+  mkdirSync(ENTRY_FOLDER, {recursive: true});
+  copyFileSync('index.js', join(ENTRY_FOLDER, 'index.js'));
+  writeFileSync(
+    join(ENTRY_FOLDER, 'firebase.config.json'),
+    JSON.stringify(CONFIG),
+  );
+  for (const imported of ['App.tsx', 'src']) {
+    symlinkSync(resolve(imported), join(ENTRY_FOLDER, imported));
+  }
+}
+
+function bundleApp(platform: string, bundle: string): string[] {
   const flags = {
     platform,
     dev: 'false',
     // Release builds leave minifying to Hermes.
     minify: 'false',
-    'entry-file': 'index.js',
+    'entry-file': join(ENTRY_FOLDER, 'index.js'),
     'bundle-output': bundle,
     'sourcemap-output': `${bundle}.map`,
   };
@@ -26,7 +49,8 @@ function bundleApp(platform: string): string[] {
     ],
     {stdio: ['ignore', 'ignore', 'inherit']},
   );
-  return JSON.parse(readFileSync(`${bundle}.map`, 'utf8')).sources;
+  const {sources} = JSON.parse(readFileSync(`${bundle}.map`, 'utf8'));
+  return sources.filter((path: string) => !path.startsWith(ENTRY_FOLDER));
 }
 
 function check(name: string, sources: string[], mustHold: string[]) {
@@ -46,18 +70,21 @@ function check(name: string, sources: string[], mustHold: string[]) {
 }
 
 async function main() {
-  mkdirSync(OUTPUT, {recursive: true});
+  rmSync(OUTPUT, {recursive: true, force: true});
+  copyEntry();
   const server = await bundleFunctions(
     'functions/src/index.ts',
     join(OUTPUT, 'functions'),
   );
   check('functions', server, ['functions/src/catalogue.ts']);
-  for (const platform of ['android', 'ios']) {
-    check(platform, bundleApp(platform), [
+  for (const platform of PLATFORMS) {
+    const bundle = join(OUTPUT, `${platform}.js`);
+    check(platform, bundleApp(platform, bundle), [
       'App.tsx',
       'src/services/runtime.ts',
       'model/src/index.ts',
     ]);
+    await checkLaunch(platform, bundle);
   }
 }
 
