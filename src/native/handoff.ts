@@ -1,17 +1,15 @@
-import Clipboard from '@react-native-clipboard/clipboard';
 import {Linking} from 'react-native';
-import Share from 'react-native-share';
 import type {Handoff} from '../ports/Phone';
 import {onForeground} from './foreground';
+import {sharing} from './sharing';
 import NativePhone from './specs/NativePhone';
 import {removerOf} from './subscriptions';
 
 export const handoff: Omit<Handoff, 'onAppLink'> = {
-  async share(message) {
-    await Share.open({message, failOnCancel: false});
-  },
-  copy: async text => Clipboard.setString(text),
-  paste: () => Clipboard.getString(),
+  // Metro loads a named import when it is first used, so a launch skips these libraries.
+  share: message => sharing.share(message),
+  copy: text => sharing.copy(text),
+  paste: () => sharing.paste(),
   dial: e164 => Linking.openURL(`tel:${e164}`),
   openSite: domain => Linking.openURL(`https://${domain}/`),
   // iOS resolves nil as undefined.

@@ -29,8 +29,13 @@ export function createPhonePorts(): Omit<Ports, keyof EntryPorts> {
     permissions,
     phone: {
       platform: Platform.OS === 'ios' ? 'ios' : 'android',
-      model: getModel(),
-      manufacturer: getManufacturerSync(),
+      // Getters, so that a ringing call does not wait for their library.
+      get model() {
+        return getModel();
+      },
+      get manufacturer() {
+        return getManufacturerSync();
+      },
       locale: NativePhone.getLocale(),
       simRegions: () => NativePhone.getSimRegions(),
     },

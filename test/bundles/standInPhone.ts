@@ -34,7 +34,6 @@ export function createStandInPhone(platform: Platform) {
         },
       ]),
     );
-  const constants = (values: object) => ({getConstants: () => values});
   const emitter = recorded('addListener', 'removeListeners');
 
   const timers = new Map<number, NodeJS.Timeout>();
@@ -80,15 +79,13 @@ export function createStandInPhone(platform: Platform) {
 
   const modules = {
     ...ofPlatform[platform],
-    PlatformConstants: constants({Version: 34, osVersion: '18.0'}),
+    PlatformConstants: {getConstants: () => ({Version: 34, osVersion: '18'})},
     ExceptionsManager: recorded('reportException'),
     NativeMicrotasksCxx: {queueMicrotask},
     NativeReactNativeFeatureFlagsCxx: {},
-    RNCClipboard: emitter,
-    RNShare: constants({}),
     AppState: {
       ...emitter,
-      ...constants({initialAppState: 'background'}),
+      getConstants: () => ({initialAppState: 'background'}),
       ...recorded('getCurrentAppState'),
     },
     RNCNetInfo: {
@@ -96,11 +93,7 @@ export function createStandInPhone(platform: Platform) {
       ...recorded('configure'),
       getCurrentState: async () => ({type: 'none', isConnected: false}),
     },
-    RNDeviceInfo: {
-      ...emitter,
-      model: 'Phone',
-      getSystemManufacturerSync: () => 'Maker',
-    },
+    RNDeviceInfo: {...emitter, model: 'Phone'},
     RNAsyncStorage: {
       getKeys: async (name: Database) => [...databases[name].keys()],
       getValues: async (name: Database, keys: string[]) =>
