@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {DAILY_REPORT_LIMIT} from '@kithbell/contract/community';
+import type {Route} from '@playwright/test';
 import {GRANDPARENT} from '../../dev/preview/readyFamily';
 import {
   BANK_NAME,
@@ -156,15 +157,13 @@ test("Share to family brings a relative's answer back, and shares no live link",
 }) => {
   const [mom, grandpa] = await stage.open({phones: 2, ready: true});
   await scamCheck(grandpa, SCAM_LINK);
-  await page.route(
-    '**/postAlert',
-    async route => {
-      await expect(part(grandpa, 'reply')).toContainText('Sending…');
-      await route.continue();
-    },
-    {times: 1},
-  );
+  const held: Route[] = [];
+  await page.route('**/postAlert', route => held.push(route));
   await tap(grandpa, 'Share to family');
+  await expect.poll(() => held.length).toBeGreaterThan(0);
+  await expect(part(grandpa, 'reply')).toContainText('Sending…');
+  await Promise.all(held.map(route => route.continue()));
+  await page.unrouteAll();
   await expect(part(grandpa, 'reply')).toContainText('Sent to your family');
   await tap(grandpa, 'Send with another app');
   await expect(grandpa.handoff).toContainText('parcel-fees[.]example');

@@ -32,9 +32,9 @@ test('a blocked call, a flagged text and a stopped page show on Home and in Acti
     }
     await openFromMore(phone, 'Activity');
     await expect(events).toHaveText([
-      /parcel-fees.example.*Scam.*Page stopped/,
-      /555-0199.*Scam.*Text flagged/,
-      /555-0112.*Scam.*Call blocked/,
+      /parcel-fees.example.*Page stopped.*Scam/,
+      /555-0199.*Text flagged.*Scam/,
+      /555-0112.*Call blocked.*Scam/,
     ]);
   }
   await expect(shown(phone, "You're protected")).toBeVisible();
