@@ -39,12 +39,8 @@ export function LinkPhoneScreen(): ReactElement {
     );
   }
   const finished = linking.step === 'linked' || linking.step === 'needless';
-  const footer = (
-    <Button
-      variant={finished ? 'filled' : 'quiet'}
-      label={t(finished ? 'common.continue' : 'linking.later')}
-      onPress={goBack}
-    />
+  const footer = finished && (
+    <Button label={t('common.continue')} onPress={goBack} />
   );
   return (
     <Screen title={t('linking.title')} footer={footer}>
@@ -57,6 +53,9 @@ export function LinkPhoneScreen(): ReactElement {
         <Section title={t('family.mode.titleFor', {name: member.displayName})}>
           <ModePicker member={member} />
         </Section>
+      )}
+      {!finished && (
+        <Button variant="quiet" label={t('linking.later')} onPress={goBack} />
       )}
     </Screen>
   );
