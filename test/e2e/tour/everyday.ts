@@ -78,6 +78,7 @@ export async function lookAfterTheFamily(tour: Tour) {
 
   await tab('Family');
   await see('Family', names.family);
+  await seeSheet('Family: limits', t('family.limits.title'));
   await press(names.child);
   await see('MemberSettings: a child', t('family.trusted.title'));
   await radio(organiser, t('family.mode.full.name')).click();
