@@ -1,31 +1,27 @@
-import type {Device} from '@kithbell/contract/family';
-import type {DocumentReference} from 'firebase-admin/firestore';
+import type {QueryDocumentSnapshot} from 'firebase-admin/firestore';
 import {raiseHealthAlert} from '../../alerts/healthAlert';
-import {readDocument} from '../../core/reading';
 import type {Job, ServerContext} from '../../core/types';
 import {forEachDue} from '../forEachDue';
 import {readPlace} from '../roster';
 
 function announce(
   context: ServerContext,
-  reference: DocumentReference,
+  due: QueryDocumentSnapshot,
 ): Promise<void> {
   const {db, now} = context;
   return db.runTransaction(async transaction => {
     // Read again: the phone may have spoken, or another run got here first.
-    const device = await readDocument<Device>(db, reference.path, transaction);
-    if (!device?.silenceDueAt || device.silenceDueAt > now()) {
+    const place = await readPlace(db, due.get('userId'), transaction);
+    const device = place?.roster.devices.find(({id}) => id === due.id);
+    if (!place || !device?.silenceDueAt || device.silenceDueAt > now()) {
       return;
     }
-    const place = await readPlace(db, device.userId, transaction);
-    transaction.update(reference, {silenceDueAt: null});
-    if (place) {
-      raiseHealthAlert(transaction, context, place.roster, {
-        kind: 'phoneSilent',
-        memberId: device.memberId,
-        deviceId: device.id,
-      });
-    }
+    transaction.update(due.ref, {silenceDueAt: null});
+    raiseHealthAlert(transaction, context, place.roster, {
+      kind: 'phoneSilent',
+      memberId: device.memberId,
+      deviceId: device.id,
+    });
   });
 }
 
@@ -36,6 +32,6 @@ export const announceSilence: Job = {
       context.db.collectionGroup('devices'),
       'silenceDueAt',
       context.now(),
-      ({ref}) => announce(context, ref),
+      due => announce(context, due),
     ),
 };
