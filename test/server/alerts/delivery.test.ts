@@ -40,6 +40,7 @@ describe('sending alerts', () => {
         await dad.restart();
       }
     }
+    await dad.settled();
     expect(inbox(dad).alerts.filter(({unsent}) => unsent)).toHaveLength(100);
 
     loseReplies(dad, 7);

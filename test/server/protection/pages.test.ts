@@ -1,4 +1,5 @@
 import {MINUTE} from '@kithbell/contract/time';
+import {disableNetwork} from 'firebase/firestore';
 import {SCAM_DOMAIN, UNKNOWN_DOMAIN} from '../../../dev/samples/records';
 import {addRecord} from '../../../dev/samples/load';
 import {fillWatchList} from '../../bench/phone/loadedPhone';
@@ -60,6 +61,8 @@ test('a site that the model would block is looked up first, so that a record can
 });
 
 test('ordinary browsing writes nothing and sends nothing', async () => {
+  // The listener may still be bringing the earlier tests' alerts.
+  await disableNetwork(phone.runtime.ports.backend.firestore());
   await phone.settled();
   const write = jest.spyOn(phone.services.core.data, 'write');
   expect(
