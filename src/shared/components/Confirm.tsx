@@ -6,7 +6,9 @@ import {
   type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useProvided} from '../hooks/useProvided';
+import {useLargeText} from '../theme';
 import {Button} from './Button';
 import {Sheet} from './Sheet';
 import {Stack} from './Stack';
@@ -39,6 +41,7 @@ export function ConfirmProvider({
   children: ReactNode;
 }): ReactElement {
   const {t} = useTranslation();
+  const largeText = useLargeText();
   const [open, setOpen] = useState<OpenQuestion | null>(null);
   const confirm = useCallback<Confirm>(
     question => new Promise(resolve => setOpen({...question, resolve})),
@@ -54,7 +57,7 @@ export function ConfirmProvider({
       {open && (
         <Sheet visible title={open.title} onClose={() => answer(false)}>
           <Text>{open.message}</Text>
-          <Stack gap="sm">
+          <Stack gap="sm" style={largeText && styles.cancelFirst}>
             <Button
               label={open.confirmLabel}
               tone={open.destructive ? 'danger' : 'accent'}
@@ -71,3 +74,8 @@ export function ConfirmProvider({
     </ConfirmContext>
   );
 }
+
+const styles = StyleSheet.create({
+  // Where only one button fits the screen, it should be the harmless one.
+  cancelFirst: {flexDirection: 'column-reverse'},
+});

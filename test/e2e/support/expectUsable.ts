@@ -44,7 +44,7 @@ function brokenWords(body: HTMLElement) {
   return broken;
 }
 
-export const usabilityFaults = async (phone: PreviewPhone) => [
+const usabilityFaults = async (phone: PreviewPhone) => [
   ...(await phone.accessibilityFaults()),
   ...(await phone.app.locator('body').evaluate(layoutFaults)),
   ...(await phone.app.locator('body').evaluate(brokenWords)),
