@@ -13,9 +13,9 @@ import {
 import {codesWhere, type Evidence} from './judgeSubject';
 import {findImpersonated} from './realContact';
 import {isSharedHost} from './sharedHosts';
-import type {CheckResult, PartResult, ReasonCode, Subject} from './types';
+import type {CheckResult, PartResult, ReasonCode} from './types';
 import {unique} from './unique';
-import {decidingParts, warns, worstFirst} from './verdicts';
+import {decidingParts, namingParts, warns, worstFirst} from './verdicts';
 
 const isSafe = (part: PartResult): boolean => part.verdict === 'safe';
 
@@ -85,15 +85,6 @@ function impersonated(
   });
 }
 
-/** A genuine site that a scam merely cites must not be what gets blocked or reported. */
-function targetOf(
-  verdict: Verdict,
-  parts: readonly PartResult[],
-): Subject | null {
-  const worst = worstFirst(parts).find(part => part.reportable);
-  return worst && (verdict === 'safe' || !isSafe(worst)) ? worst.subject : null;
-}
-
 /** The verdict on an item. `offline` says that a lookup was needed and did not finish. */
 export function judge(
   item: Item,
@@ -131,7 +122,9 @@ export function judge(
     nextStep: nextStepFor(item, findings),
     topic: topicOf(item, findings),
     parts,
-    target: targetOf(verdict, parts),
+    target:
+      namingParts({verdict, parts}).find(part => part.reportable)?.subject ??
+      null,
     offline,
   };
 }

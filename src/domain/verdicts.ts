@@ -45,3 +45,13 @@ export function decidingParts<Part extends Judged>(
     part => warns(part) || part.verdict === verdict,
   );
 }
+
+/** The parts that a verdict may be shown under. A genuine site that a scam cites is not among them. */
+export function namingParts<Part extends Judged>({
+  verdict,
+  parts,
+}: Judged & {parts: readonly Part[]}): Part[] {
+  return worstFirst(parts).filter(
+    part => part.verdict !== 'safe' || verdict === 'safe',
+  );
+}

@@ -2,6 +2,7 @@ import type {Alert} from '@kithbell/contract/alerts';
 import {MAX_SUBJECT_LENGTH} from '@kithbell/contract/lists';
 import type {CheckEvent, ReasonCode, Subject} from '../../domain/types';
 import {unique} from '../../domain/unique';
+import {namingParts} from '../../domain/verdicts';
 import {arrayOf, isString, nullOr, oneOf, shapeOf} from '../core/guards';
 import type {Guard} from '../core/types';
 import type {FamilyKeys, Sealed} from '../keys/types';
@@ -38,7 +39,7 @@ export function detailsOf({result, action}: CheckEvent): AlertDetails {
   const sender = parts.find(
     ({role}) => role === 'sender' || (role === 'number' && kind === 'number'),
   );
-  const worstFirst = parts
+  const worstFirst = namingParts(result)
     .filter(({role}) => role === 'link')
     .sort((a, b) => b.score - a.score)
     .flatMap(({subject}) => ifItFits(subject)?.value ?? []);

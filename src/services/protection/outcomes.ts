@@ -8,7 +8,11 @@ import {
 import {notChecked} from '../../domain/judge';
 import type {Sender} from '../../domain/senders';
 import type {CheckEvent, CheckResult, Subject} from '../../domain/types';
-import {communitySaysScam, worstFirst} from '../../domain/verdicts';
+import {
+  communitySaysScam,
+  namingParts,
+  worstFirst,
+} from '../../domain/verdicts';
 import type {Needs} from '../Services';
 import {createTurns} from '../core/createTurns';
 import {nextTick} from '../core/nextTick';
@@ -46,7 +50,7 @@ export interface Outcomes {
 function shownSubject({channel, result}: Outcome): Subject | null {
   const [first] =
     channel === 'manual'
-      ? worstFirst(result.parts).filter(part => part.subject)
+      ? namingParts(result).filter(part => part.subject)
       : result.parts;
   return first?.subject ?? null;
 }

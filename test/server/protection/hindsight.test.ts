@@ -1,6 +1,11 @@
 import {DAY, MINUTE} from '@kithbell/contract/time';
 import {householdOf} from '../../../dev/familySteps';
-import {SCAM_NUMBER, UNKNOWN_DOMAIN} from '../../../dev/samples/records';
+import {
+  BANK_DOMAIN,
+  SAMPLE_TEXTS,
+  SCAM_NUMBER,
+  UNKNOWN_DOMAIN,
+} from '../../../dev/samples/records';
 import {until} from '../../../dev/until';
 import {numberSubject} from '../../../src/domain/subjects';
 import type {Subject} from '../../../src/domain/types';
@@ -42,6 +47,19 @@ describe('Scam Check', () => {
       ],
       lookups: [{}],
       notices: [],
+    });
+  });
+
+  test('does not name a pasted scam after the genuine site that it cites', async () => {
+    expect(await checkByHand(phone, BANK_DOMAIN)).toMatchObject({
+      displaySubject: BANK_DOMAIN,
+      result: {verdict: 'safe'},
+    });
+    expect(
+      await checkByHand(phone, `${SAMPLE_TEXTS.scamWording} ${BANK_DOMAIN}`),
+    ).toMatchObject({
+      displaySubject: '',
+      result: {reasons: ['scamWording'], target: null},
     });
   });
 
