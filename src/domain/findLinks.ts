@@ -82,7 +82,8 @@ function takeBare(word: string, finds: Finds): string {
     }
     const host = run.slice(run.lastIndexOf('@') + 1);
     PORT_AND_PATH.lastIndex = index + run.length;
-    const tail = (namesSite(host) && PORT_AND_PATH.exec(word)?.[0]) || '';
+    const path = PORT_AND_PATH.exec(word)?.[0];
+    const tail = path && namesSite(host) ? path : '';
     if (tail) {
       finds.addresses.push(
         trimEnd(`https://${run}${tail}`, `${CLOSING_MARKS}]`),

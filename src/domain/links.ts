@@ -1,6 +1,6 @@
 import {URL as WebAddress} from 'whatwg-url-minimum';
 import type {LinkToScore} from '../ports/Scorer';
-import {plainForms, trimEnd, withoutInvisibles} from './characters';
+import {isAscii, plainForms, trimEnd, withoutInvisibles} from './characters';
 import {domainOf, isAddress} from './hosts';
 import {sharingOf, type Sharing} from './sharedHosts';
 import type {Parsed} from './types';
@@ -17,7 +17,9 @@ export interface Link extends LinkToScore {
 export const CLOSING_MARKS = '.,;:!?)}>"\'*’”»…。';
 const OPENING_MARKS = /^[\0- ({<"'*‘“«]+/;
 
+/** DNS allows no more, so a longer name leads nowhere. */
 export const MAX_HOST_LENGTH = 253;
+export const MAX_LABEL_LENGTH = 63;
 
 const WEB_SCHEME = /^https?:/i;
 const HOST_PART = /^https?:[/\\]*(?:[^/\\?#]*@)?([^/\\?#]*)/i;
@@ -43,7 +45,12 @@ export function isEmail(text: string): boolean {
 function hasOverlongName(address: string): boolean {
   const name = HOST_PART.exec(address)?.[1] ?? '';
   return (
-    withoutInvisibles(name).replace(/[\0-~]+/g, '').length > MAX_HOST_LENGTH
+    !isAscii(name) &&
+    plainForms(name)
+      .split(/[.。]/)
+      .some(
+        label => [...label.replace(/[\0-~]+/g, '')].length > MAX_LABEL_LENGTH,
+      )
   );
 }
 

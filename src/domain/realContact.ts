@@ -1,4 +1,5 @@
 import type {Organisation} from '@kithbell/contract/community';
+import {MAX_LABEL_LENGTH} from './links';
 
 /** What an item says and where it leads. Leave out links and numbers known to be Safe. */
 export interface Approach {
@@ -26,8 +27,6 @@ interface NameIndex {
 const SHORTEST_NAME = 3;
 /** A shorter name may be an everyday word, or sit inside one: chase, purchase. */
 const DISTINCT_FROM = 8;
-/** DNS allows no more, so a longer label leads nowhere. */
-const LONGEST_LABEL = 63;
 
 /** Scammers write paypa1 and amaz0n. */
 const fold = (text: string): string =>
@@ -177,7 +176,8 @@ export function findImpersonated(
   for (const {host, domain} of strayLinks) {
     const suffixLabels = domain.split('.').length - 1;
     for (const label of host.split('.').slice(0, -suffixLabels)) {
-      const named = label.length <= LONGEST_LABEL && namedInLabel(index, label);
+      const named =
+        label.length <= MAX_LABEL_LENGTH && namedInLabel(index, label);
       if (named) {
         return named;
       }

@@ -34,13 +34,14 @@ function isMistypedNumber(plain: string): boolean {
 /** One word that is a link and nothing else, or null when it should be read as wording. */
 function loneLink(word: string): Parsed<Item> | null {
   const link = parseLink(word);
-  const {links, mentions} = findLinks(word);
   if ('problem' in link) {
     const isRefused =
       STARTS_WITH_SCHEME.test(word) &&
-      (links.length === 0 || link.problem === 'unsupportedScheme');
+      (link.problem === 'unsupportedScheme' ||
+        findLinks(word).links.length === 0);
     return isRefused ? link : null;
   }
+  const {links, mentions} = findLinks(word);
   const found = [...links.map(domainSubject), ...mentions];
   return found.length === 1 && found[0]?.value === link.value.domain
     ? {value: linkItem(link.value)}
