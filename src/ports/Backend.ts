@@ -12,5 +12,6 @@ export interface Backend {
 
 export interface Network {
   isOnline(): boolean;
+  /** Also fires, with true, on moving from one network straight to another. */
   onChange(listener: (online: boolean) => void): () => void;
 }

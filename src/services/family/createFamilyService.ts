@@ -19,8 +19,6 @@ export function createFamilyService(
 ): FamilyService {
   const {core, settings} = needs;
   const {data, server} = core;
-  const {platform, model} = core.ports.phone;
-  const phone = {platform, model};
   const store = createHouseholdStore(needs);
   const {
     apply,
@@ -33,6 +31,12 @@ export function createFamilyService(
   }));
   /** Invites asked for and not yet received, by whom they are for. */
   const inviteRequests = new Map<string | undefined, string>();
+
+  /** Reading the model loads a native module, which a ringing call must not wait for. */
+  function describePhone(): Newcomer['phone'] {
+    const {platform, model} = core.ports.phone;
+    return {platform, model};
+  }
 
   function keepNumber(number: string | null): Promise<void> {
     unsharedNumber.setState({number});
@@ -50,7 +54,7 @@ export function createFamilyService(
       await data.write({[SHARED_LOCALE]: locale});
     }
     try {
-      await apply(() => request({displayName, locale, phone}));
+      await apply(() => request({displayName, locale, phone: describePhone()}));
     } catch (error) {
       if (isRefusal(error, 'unavailable', 'alreadyInFamily')) {
         retry();
@@ -82,7 +86,9 @@ export function createFamilyService(
     join: (code, person) =>
       enrol(person, joiner => server.call('joinFamily', {code, ...joiner})),
     addThisPhone: replaceDeviceId =>
-      apply(() => server.call('addPhone', {phone, replaceDeviceId})),
+      apply(() =>
+        server.call('addPhone', {phone: describePhone(), replaceDeviceId}),
+      ),
 
     async createInvite(replaceMemberId) {
       const requestId = inviteRequests.get(replaceMemberId) ?? core.newId();
