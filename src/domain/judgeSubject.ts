@@ -122,5 +122,12 @@ export function judgeSubject(
     forgedCallerId: circumstances.forged,
     communityReports: entry && entry.scamReports + entry.safeReports > 0,
   });
-  return {...judgement, reasons: [...judgement.reasons, ...notes], reputation};
+  // A notification has room for one reason, and counted reports say more than a guess.
+  const reportsLead =
+    judgement.reasons[0] === 'scamLikeLink' &&
+    judgement.sources.includes('community');
+  const reasons = reportsLead
+    ? [...notes, ...judgement.reasons]
+    : [...judgement.reasons, ...notes];
+  return {...judgement, reasons, reputation};
 }

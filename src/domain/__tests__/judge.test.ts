@@ -99,6 +99,20 @@ describe('one subject', () => {
 });
 
 describe('a link', () => {
+  test("gives the reports that condemn it before the model's guess", () => {
+    const reasonsWith = (facts: Facts) =>
+      verdictOn(
+        link('example.com'),
+        {'example.com': facts},
+        scoring({link: 0.9}),
+      ).reasons;
+    expect(reasonsWith(LISTED)).toEqual(['communityReports', 'scamLikeLink']);
+    expect(reasonsWith({safe: 1})).toEqual([
+      'scamLikeLink',
+      'communityReports',
+    ]);
+  });
+
   const world = {'bank.example': VERIFIED, 'example.com': LISTED};
 
   test.each([
