@@ -1,4 +1,5 @@
 import {digitsOf} from './characters';
+import {withKeypadDigits} from './keypadWords';
 import {lacksLeadingZero, validNumber} from './numbers';
 import {unique} from './unique';
 
@@ -126,7 +127,7 @@ export function findNumbers(
   prose: string,
   regions: readonly string[],
 ): FoundNumbers {
-  const runs = runsIn(prose);
+  const runs = runsIn(withKeypadDigits(prose));
   const tries = {left: Math.max(MIN_TRIES, prose.length / CHARACTERS_PER_TRY)};
   // The plainest go first, so that padding with figures does not hide a number.
   const readings = new Map(

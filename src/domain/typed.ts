@@ -1,6 +1,7 @@
 import {digitsOf, plainForms} from './characters';
 import {findLinks} from './findLinks';
 import {linkItem, senderItem, textItem, type Item} from './items';
+import {withKeypadDigits} from './keypadWords';
 import {isEmail, parseLink, refang} from './links';
 import {dialledForm, parseNumber} from './numbers';
 import {MAX_SENDER_LENGTH, parseSender} from './senders';
@@ -48,6 +49,22 @@ function loneLink(word: string): Parsed<Item> | null {
     : null;
 }
 
+/** A site typed with a comma for a dot, or with the space that keyboards add after one. */
+function mistypedLink(written: string): Parsed<Item> | null {
+  const mended = written.replace(/ ?[.,] ?/g, '.');
+  if (mended === written || /\s/.test(mended)) {
+    return null;
+  }
+  const {links, mentions} = findLinks(written);
+  // Joined up, two sites would read as only the second.
+  const namesSite =
+    mentions.length > 0 ||
+    links.some(({host}) => host.replace(/^www\./, '').includes('.'));
+  return !namesSite && findLinks(mended).links.length === 1
+    ? loneLink(mended)
+    : null;
+}
+
 /** Works out whether Scam Check's box holds a number, a sender, a link or a message. */
 export function parseTyped(text: string, region: string): Parsed<Item> {
   if (text.trim().length > MAX_CHECK_LENGTH) {
@@ -58,12 +75,16 @@ export function parseTyped(text: string, region: string): Parsed<Item> {
   if (plain === '') {
     return {problem: 'empty'};
   }
-  const number = dialledForm(plain) === null ? null : numberItem(plain, region);
+  const keyed = withKeypadDigits(plain);
+  const number = dialledForm(keyed) === null ? null : numberItem(keyed, region);
   if (number && 'value' in number) {
     return number;
   }
   // Dotted digits that are no phone number may be a site's address.
-  const answer = (/\s/.test(written) ? null : loneLink(written)) ?? number;
+  const answer =
+    (/\s/.test(written) ? null : loneLink(written)) ??
+    number ??
+    mistypedLink(written);
   if (answer) {
     return answer;
   }

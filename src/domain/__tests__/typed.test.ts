@@ -16,6 +16,9 @@ describe("Scam Check's box", () => {
     ['https://example.org/?u=https://example.com', 'link'],
     ['example.org,example.com', 'text'],
     ['Tap:example.com', 'text'],
+    ['example.org, example.com', 'text'],
+    ['Hello, Amazon', 'text'],
+    ['thanks, mom', 'text'],
     ['Note: ring 415 555 0132', 'text'],
     ['a '.repeat(MAX_CHECK_LENGTH / 2), 'text'],
   ])('reads case %# as a kind of its own', (typed, kind) => {
@@ -23,10 +26,31 @@ describe("Scam Check's box", () => {
   });
 
   test.each([
+    ['www.parcel-fees,com', 'www.parcel-fees.com'],
+    ['parcel-fees. Com', 'parcel-fees.com'],
+    ['www.amazon. com', 'www.amazon.com'],
+    ['www. example. co. uk/pay', 'www.example.co.uk/pay'],
+    ['https://example. org/pay', 'example.org/pay'],
+    ['1-800-MEDICARE', '800 633 4227'],
+    ['+1 800 FLOWERS', '800 356 9377'],
+    ['1-877-ftc-help', '877 382 4357'],
+  ])('reads %j as %j', (typed, clean) => {
+    expect(parseTyped(typed, 'US')).toEqual(parseTyped(clean, 'US'));
+  });
+
+  test.each([
+    ['Call 1-800-MEDICARE today', [{value: '+18006334227'}]],
+    ['It costs 1 800 dollars today', []],
+  ])('finds the spelt numbers in %j', (typed, numbers) => {
+    expect(parseTyped(typed, 'US')).toMatchObject({value: {numbers}});
+  });
+
+  test.each([
     ['empty', ' \u200b\n'],
     ['invalidNumber', '00000'],
     ['invalidNumber', '+1 415 555'],
     ['invalidNumber', '415-555-O132'],
+    ['invalidNumber', '1-800-555-O132'],
     ['missingAreaCode', '555-0132'],
     ['invalidLink', 'https://'],
     ['unsupportedScheme', 'ftp://example.com/a'],
