@@ -9,15 +9,35 @@ import {
   settledBy,
   type Circumstances,
   type Evidence,
+  type Judgement,
 } from './judgeSubject';
 import type {Sender} from './senders';
-import {domainSubject} from './subjects';
+import {domainSubject, mailSiteOf} from './subjects';
 import type {PartResult, ReasonCode, Subject} from './types';
 import {verdictForScore, warns} from './verdicts';
 
 /** A sender named `irs.gov` has that site's hash, and must neither borrow nor harm its name. */
 function posesAsSite({kind, value}: Subject): boolean {
   return kind === 'sender' && /^[^\s@.]+\.[^\s@]+$/.test(value);
+}
+
+/** Many people share a mail provider, so a bad site makes an address there only Suspicious. */
+function withMailSite(
+  own: Judgement,
+  address: Subject,
+  evidence: Evidence,
+): Judgement {
+  const site = mailSiteOf(address);
+  const part = site && subjectPart('link', site, evidence);
+  return part?.verdict === 'scam'
+    ? {
+        ...own,
+        verdict: 'suspicious',
+        score: HIGHEST_SUSPICIOUS_SCORE,
+        sources: part.sources,
+        reasons: ['addressAtScamSite', ...own.reasons],
+      }
+    : own;
 }
 
 export function subjectPart(
@@ -28,11 +48,12 @@ export function subjectPart(
 ): PartResult {
   const standing = evidence.standing(subject);
   const reputation = posesAsSite(subject) ? null : evidence.reputation(subject);
+  const own = judgeSubject(subject, standing, reputation, circumstances);
   return {
     role,
     subject,
     reportable: reputation !== null && !standing.trusted && !standing.family,
-    ...judgeSubject(subject, standing, reputation, circumstances),
+    ...(own.verdict === 'unknown' ? withMailSite(own, subject, evidence) : own),
   };
 }
 

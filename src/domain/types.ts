@@ -58,6 +58,7 @@ export type ReasonCode =
   | 'hiddenCaller'
   | 'ambiguousNumber'
   | 'tooManyDigits'
+  | 'addressAtScamSite'
   | 'nameOnly'
   | 'notTrusted'
   | 'emergencyWindow'

@@ -2,6 +2,7 @@ import {MINUTE, SECOND} from '@kithbell/contract/time';
 import {subjectsOf, type Item} from '../../domain/items';
 import {judge} from '../../domain/judge';
 import {NOTHING_KNOWN, type Evidence} from '../../domain/judgeSubject';
+import {mailSiteOf} from '../../domain/subjects';
 import type {CheckResult, Subject} from '../../domain/types';
 import type {Needs} from '../Services';
 import {nextTick} from '../core/nextTick';
@@ -53,8 +54,11 @@ export function createChecker({
   }
 
   async function evidenceFor(subjects: readonly Subject[]): Promise<Evidence> {
-    const hashed = await Promise.all(subjects.map(hashOf));
-    const byValue = new Map(subjects.map(({value}, at) => [value, hashed[at]]));
+    const all = subjects.concat(
+      subjects.flatMap(each => mailSiteOf(each) ?? []),
+    );
+    const hashed = await Promise.all(all.map(hashOf));
+    const byValue = new Map(all.map(({value}, at) => [value, hashed[at]]));
     return {
       directory: reputation.state.getState().directory,
       standing: lists.standing,

@@ -3,6 +3,7 @@ import {householdOf} from '../../../dev/familySteps';
 import {
   BANK_DOMAIN,
   SAMPLE_TEXTS,
+  SCAM_DOMAIN,
   SCAM_NUMBER,
   UNKNOWN_DOMAIN,
 } from '../../../dev/samples/records';
@@ -61,6 +62,12 @@ describe('Scam Check', () => {
       displaySubject: '',
       result: {reasons: ['scamWording'], target: null},
     });
+  });
+
+  test('warns of an email address at a listed site', async () => {
+    await syncWatchList(server, phone);
+    const {result} = await checkByHand(phone, `support@${SCAM_DOMAIN}`);
+    expect(result.verdict).toBe('suspicious');
   });
 
   test.each([UNKNOWN_DOMAIN, 'bit.ly/a1'])(
