@@ -3,6 +3,11 @@ import type {StandInPhone} from './standInPhone';
 
 /** What V8 has and Hermes lacks. */
 const MISSING = [
+  'Array.prototype.toSorted',
+  'Atomics',
+  'FinalizationRegistry',
+  'Iterator',
+  'SharedArrayBuffer',
   'WebAssembly',
   'Intl.PluralRules',
   'Intl.RelativeTimeFormat',

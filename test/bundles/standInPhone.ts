@@ -93,7 +93,6 @@ export function createStandInPhone(platform: Platform) {
       ...recorded('configure'),
       getCurrentState: async () => ({type: 'none', isConnected: false}),
     },
-    RNDeviceInfo: {...emitter, model: 'Phone'},
     RNAsyncStorage: {
       getKeys: async (name: Database) => [...databases[name].keys()],
       getValues: async (name: Database, keys: string[]) =>
