@@ -8,6 +8,7 @@ import {
   type PhoneNumber,
 } from 'libphonenumber-js/max';
 import {digitsOf, plainForms} from './characters';
+import {northAmericanDigits, validNorthAmerican} from './northAmerica';
 import type {Parsed} from './types';
 
 export const REGIONS: readonly string[] = getCountries();
@@ -58,9 +59,14 @@ export function validNumber(
   dialled: string,
   region: string,
 ): PhoneNumber | null {
+  const home = countryOf(region);
+  const tenDigits = northAmericanDigits(dialled, home);
+  if (tenDigits) {
+    return validNorthAmerican(tenDigits);
+  }
   const number = parsePhoneNumberFromString(
     dialled.replace(OLD_MEXICAN_MOBILE, '+52'),
-    {defaultCountry: countryOf(region), extract: false},
+    {defaultCountry: home, extract: false},
   );
   if (number?.isValid()) {
     return number;
