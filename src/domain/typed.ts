@@ -17,6 +17,9 @@ const SENDER_NAME = /^(?=.*[a-z])[a-z\d][\w&-]{1,10}$/i;
 const STARTS_WITH_SCHEME =
   /^(?:[a-z][a-z\d+.-]*:\/\/|(?:https?|mailto|javascript|data|file|intent):)/i;
 
+/** No second link can hide in it. */
+const PLAIN_ADDRESS = /^https?:\/\/[\w.-]+\/[!#-;=?-~]*$/;
+
 function numberItem(text: string, region: string): Parsed<Item> {
   const sender = parseSender(text, [region]);
   const number = parseNumber(text, region);
@@ -41,6 +44,9 @@ function loneLink(word: string): Parsed<Item> | null {
       (link.problem === 'unsupportedScheme' ||
         findLinks(word).links.length === 0);
     return isRefused ? link : null;
+  }
+  if (PLAIN_ADDRESS.test(word)) {
+    return {value: linkItem(link.value)};
   }
   const {links, mentions} = findLinks(word);
   const found = [...links.map(domainSubject), ...mentions];
@@ -82,7 +88,7 @@ export function parseTyped(text: string, region: string): Parsed<Item> {
   }
   // Dotted digits that are no phone number may be a site's address.
   const answer =
-    (/\s/.test(written) ? null : loneLink(written)) ??
+    (/\s/.test(plain) ? null : loneLink(written)) ??
     number ??
     mistypedLink(written);
   if (answer) {

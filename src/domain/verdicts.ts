@@ -31,9 +31,10 @@ export function warns({verdict}: Judged): boolean {
 export function worstFirst<Part extends Judged>(
   parts: readonly Part[],
 ): Part[] {
-  return [...VERDICTS]
-    .reverse()
-    .flatMap(verdict => parts.filter(part => part.verdict === verdict));
+  return [...parts].sort(
+    (one, other) =>
+      VERDICTS.indexOf(other.verdict) - VERDICTS.indexOf(one.verdict),
+  );
 }
 
 /** The parts that account for a verdict: all that warn, or else all that share it. */
