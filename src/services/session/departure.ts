@@ -12,6 +12,8 @@ const CALLS = {
 
 type Departure = keyof typeof CALLS;
 
+const awaitingAnswer = new WeakSet<Core>();
+
 /** What the user asked for, when the server's answer never came. */
 export function unansweredDeparture({
   data,
@@ -24,9 +26,11 @@ function note({data}: Core, departure: Departure | undefined): Promise<void> {
   return data.write({[KEY]: departure}).catch(() => undefined);
 }
 
-/** The server still counts this phone in, so the request never reached it. */
-export function forgetDeparture(core: Core): Promise<void> {
-  return note(core, undefined);
+/** The server still counts this phone in, so the request never reached it, unless it is still on its way. */
+export async function forgetDeparture(core: Core): Promise<void> {
+  if (!awaitingAnswer.has(core)) {
+    await note(core, undefined);
+  }
 }
 
 /** The server goes first, since it may refuse. The phone is wiped as soon as it agrees. */
@@ -37,9 +41,12 @@ export async function depart(core: Core, departure: Departure): Promise<void> {
       ? currentUser.reload()
       : Promise.reject(new Refusal('unauthenticated')),
   );
+  awaitingAnswer.add(core);
   await note(core, departure);
   try {
-    await core.server.call(CALLS[departure], {});
+    await core.server
+      .call(CALLS[departure], {})
+      .finally(() => awaitingAnswer.delete(core));
   } catch (error) {
     if (!isRefusal(error, 'notMember', 'unknownPhone')) {
       if (!isRefusal(error, 'unavailable')) {

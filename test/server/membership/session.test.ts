@@ -103,6 +103,23 @@ test('signing out leaves nothing, frees the slot and tells the recipient', async
   );
 });
 
+test('a slow sign-out is not taken for a removal when the roster is read meanwhile', async () => {
+  const [, ben] = await startFamily(server, ['Ana', 'Ben'], {free: true});
+  const {core, family, session} = ben.services;
+  ben.faults.network = call => (call === 'signOut' ? 'hang' : undefined);
+  void session.signOut();
+  await eventually(() =>
+    expect(ben.sent.map(({name}) => name)).toContain('signOut'),
+  );
+  family.retry();
+  await ben.settled();
+
+  // The request arrives at last, and only the listener tells the phone.
+  ben.faults.network = undefined;
+  await core.server.call('signOut', {});
+  await expectWiped(ben, 'signedOut');
+});
+
 test('an admin who signs out has 30 days from then to come back', async () => {
   const [ana, ben] = await startFamily(server, ['Ana', 'Ben'], {free: true});
   await addEmail(ana);
