@@ -1,11 +1,11 @@
 import {digitsOf, plainForms} from './characters';
-import {findLinks} from './findLinks';
-import {linkItem, senderItem, textItem, type Item} from './items';
+import {senderItem, textItem, type Item} from './items';
 import {withKeypadDigits} from './keypadWords';
-import {isEmail, parseLink, refang} from './links';
+import {isEmail, refang} from './links';
 import {dialledForm, parseNumber} from './numbers';
 import {MAX_SENDER_LENGTH, parseSender} from './senders';
 import {domainSubject} from './subjects';
+import {loneLink, mistypedLink} from './typedLinks';
 import type {Parsed, Subject} from './types';
 
 export const MAX_CHECK_LENGTH = 2000;
@@ -14,11 +14,6 @@ const MAX_NAME_LENGTH = 40;
 const SHORT_CODE = /^[1-9]\d{3,5}$/;
 /** Networks allow a sender's name eleven characters. */
 const SENDER_NAME = /^(?=.*[a-z])[a-z\d][\w&-]{1,10}$/i;
-const STARTS_WITH_SCHEME =
-  /^(?:[a-z][a-z\d+.-]*:\/\/|(?:https?|mailto|javascript|data|file|intent):)/i;
-
-/** No second link can hide in it. */
-const PLAIN_ADDRESS = /^https?:\/\/[\w.-]+\/[!#-;=?-~]*$/;
 
 function numberItem(text: string, region: string): Parsed<Item> {
   const sender = parseSender(text, [region]);
@@ -33,42 +28,6 @@ function numberItem(text: string, region: string): Parsed<Item> {
 function isMistypedNumber(plain: string): boolean {
   const letters = plain.replace(/[\d\s+().-]/g, '').length;
   return /^[+(\d]/.test(plain) && letters <= 2 && digitsOf(plain).length > 5;
-}
-
-/** One word that is a link and nothing else, or null when it should be read as wording. */
-function loneLink(word: string): Parsed<Item> | null {
-  const link = parseLink(word);
-  if ('problem' in link) {
-    const isRefused =
-      STARTS_WITH_SCHEME.test(word) &&
-      (link.problem === 'unsupportedScheme' ||
-        findLinks(word).links.length === 0);
-    return isRefused ? link : null;
-  }
-  if (PLAIN_ADDRESS.test(word)) {
-    return {value: linkItem(link.value)};
-  }
-  const {links, mentions} = findLinks(word);
-  const found = [...links.map(domainSubject), ...mentions];
-  return found.length === 1 && found[0]?.value === link.value.domain
-    ? {value: linkItem(link.value)}
-    : null;
-}
-
-/** A site typed with a comma for a dot, or with the space that keyboards add after one. */
-function mistypedLink(written: string): Parsed<Item> | null {
-  const mended = written.replace(/ ?[.,] ?/g, '.');
-  if (mended === written || /\s/.test(mended)) {
-    return null;
-  }
-  const {links, mentions} = findLinks(written);
-  // Joined up, two sites would read as only the second.
-  const namesSite =
-    mentions.length > 0 ||
-    links.some(({host}) => host.replace(/^www\./, '').includes('.'));
-  return !namesSite && findLinks(mended).links.length === 1
-    ? loneLink(mended)
-    : null;
 }
 
 /** Works out whether Scam Check's box holds a number, a sender, a link or a message. */
@@ -87,15 +46,17 @@ export function parseTyped(text: string, region: string): Parsed<Item> {
     return number;
   }
   // Dotted digits that are no phone number may be a site's address.
-  const answer =
+  const link =
     (/\s/.test(plain) ? null : loneLink(written)) ??
-    number ??
-    mistypedLink(written);
-  if (answer) {
-    return answer;
+    (number ? null : mistypedLink(written));
+  if (link) {
+    return link;
   }
-  if (isMistypedNumber(plain)) {
-    return {problem: 'invalidNumber'};
+  if (number || isMistypedNumber(plain)) {
+    const list = textItem(text, null, [region]);
+    return list.numbers.length > 1
+      ? {value: list}
+      : (number ?? {problem: 'invalidNumber'});
   }
   const isSender =
     SENDER_NAME.test(plain) ||

@@ -19,6 +19,8 @@ describe("Scam Check's box", () => {
     ['example.org, example.com', 'text'],
     ['Hello, Amazon', 'text'],
     ['thanks, mom', 'text'],
+    ['415 555 0132\n(202) 555-0150', 'text'],
+    ['4155550132, 2025550150', 'text'],
     ['Note: ring 415 555 0132', 'text'],
     ['a '.repeat(MAX_CHECK_LENGTH / 2), 'text'],
   ])('reads case %# as a kind of its own', (typed, kind) => {
@@ -83,6 +85,7 @@ describe("the Blocklist's box", () => {
     ['sites.google.com', 'sharedHost'],
     ['bit.ly/a1', 'sharedHost'],
     ['example.org example.com', 'invalidEntry'],
+    ['4155550132, 2025550150', 'invalidEntry'],
     ['???', 'invalidEntry'],
     ['', 'invalidEntry'],
     ['555-0132', 'missingAreaCode'],
