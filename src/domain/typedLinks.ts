@@ -1,6 +1,7 @@
 import {findLinks} from './findLinks';
 import {linkItem, type Item} from './items';
 import {parseLink} from './links';
+import {domainSubject} from './subjects';
 import type {Parsed} from './types';
 
 const STARTS_WITH_SCHEME =
