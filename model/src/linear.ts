@@ -26,16 +26,19 @@ export interface Features {
 
 export const ZERO_LEVEL = 80;
 export const HASH_SEED = 0x811c9dc5 | 0;
+const HASH_PRIME = 0x01000193;
+const {imul} = Math;
 
 /** One step of FNV-1a. */
 export function mix(hash: number, value: number): number {
-  return Math.imul(hash ^ value, 0x01000193);
+  return imul(hash ^ value, HASH_PRIME);
 }
 
+/** Spells `mix` out, since phones run this without a compiler to inline it. */
 export function hashOf(text: string, seed = HASH_SEED): number {
   let hash = seed;
   for (let at = 0; at < text.length; at++) {
-    hash = mix(hash, text.charCodeAt(at));
+    hash = imul(hash ^ text.charCodeAt(at), HASH_PRIME);
   }
   return hash;
 }
@@ -51,9 +54,11 @@ export function gramScale(count: number): number {
 /** Levels are squared, which keeps the many small weights precise. */
 export function sumOf(weights: Weights, hashes: readonly number[]): number {
   const {levels, step} = weights;
+  const slots = levels.length;
   let sum = 0;
-  for (const hash of hashes) {
-    const level = levels.charCodeAt(slotOf(hash, levels.length)) - ZERO_LEVEL;
+  for (let at = 0; at < hashes.length; at++) {
+    const level =
+      levels.charCodeAt(slotOf(hashes[at] ?? 0, slots)) - ZERO_LEVEL;
     sum += level < 0 ? -level * level : level * level;
   }
   return sum * step;

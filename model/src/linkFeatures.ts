@@ -12,6 +12,7 @@ const COUNTRY_SUFFIX =
 const PATH_SEED = hashOf('path');
 const SUBDOMAIN_SEED = hashOf('subdomain');
 
+export const SITE_INTERNALS = /wp-(content|includes|admin)|\.well-known/;
 export const brandsIn = wordFinder(BRANDS);
 export const luresIn = wordFinder(LURES);
 
@@ -28,17 +29,21 @@ export function suffixKind(suffix: string): SuffixKind {
   return suffix.includes('.') ? 'tenant' : 'generic';
 }
 
-export interface LinkReading {
-  features: Features;
+export interface Address extends LinkParts {
+  kind: SuffixKind;
+  nameBrands: string[];
+  /** Whether the name holds a lure word. */
+  hasLure: boolean;
   /** Whether a person could point at something wrong with the address. */
   hasWarningSign: boolean;
 }
 
-export function readLink(link: Link): LinkReading {
+export function readLink(link: Link): {features: Features; address: Address} {
   const parts = partsOf(link);
   const {subdomain, name, suffix, path} = parts;
   const kind = suffixKind(suffix);
-  const brand = brandPlace(parts);
+  const nameBrands = brandsIn(name);
+  const brand = brandPlace(parts, nameBrands);
   const nameLures = Math.min(luresIn(name).length, 2);
   const subdomainLures = Math.min(luresIn(subdomain).length, 2);
   // A brand's bare name under a country's suffix is usually its local site.
@@ -66,17 +71,28 @@ export function readLink(link: Link): LinkReading {
       ].map(hashes => ({hashes, scale: gramScale(hashes.length)})),
       signals: signals.map(signal => hashOf(signal)),
     },
-    hasWarningSign:
-      (brand !== 'none' && !isLocalSite) ||
-      nameLures > 0 ||
-      (kind !== 'country' && kind !== 'generic' && subdomainLures > 0),
+    address: {
+      subdomain,
+      name,
+      suffix,
+      path,
+      kind,
+      nameBrands,
+      hasLure: nameLures > 0,
+      hasWarningSign:
+        (brand !== 'none' && !isLocalSite) ||
+        nameLures > 0 ||
+        (kind !== 'country' && kind !== 'generic' && subdomainLures > 0),
+    },
   };
 }
 
-function brandPlace({subdomain, name, path}: LinkParts): string {
-  const inName = brandsIn(name);
-  if (inName.length > 0) {
-    return inName.includes(name) ? 'whole' : 'name';
+function brandPlace(
+  {subdomain, name, path}: LinkParts,
+  nameBrands: readonly string[],
+): string {
+  if (nameBrands.length > 0) {
+    return nameBrands.includes(name) ? 'whole' : 'name';
   }
   if (brandsIn(subdomain).length > 0) {
     return 'subdomain';
@@ -106,7 +122,7 @@ function pathSignals(path: string, kind: SuffixKind): string[] {
   return [
     `path ${kind}`,
     `path depth ${countOf(path, /\//g, 6)}`,
-    `path in site internals ${/wp-(content|includes|admin)|\.well-known/.test(path)}`,
+    `path in site internals ${SITE_INTERNALS.test(path)}`,
   ];
 }
 

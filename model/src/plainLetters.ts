@@ -37,6 +37,7 @@ const INVISIBLE =
   /[\u00ad\u061c\u180e\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]|[\ufe00-\ufe0f]|\udb40[\udc00-\uddef]/g;
 // Normalising would turn these c shapes into an ordinary sigma.
 const LUNATE_SIGMA = /[\u03f2\u03f9]/g;
+const CAPITAL_I_FOR_L = /([a-z])I(?![A-Z])/g;
 const DISGUISE =
   /[a-z][\u0370-\u052f]|[\u0370-\u052f][a-z]|[a-z][\u200b-\u200d\u2060\ufeff][a-z]/;
 
@@ -51,17 +52,18 @@ const latinFor = lazy(
 
 /** The text in lower case, with every disguised letter in its plain form. */
 export function plainLetters(text: string): string {
-  if (!NOT_ASCII.test(text)) {
-    return text.toLowerCase();
-  }
+  const latin = NOT_ASCII.test(text) ? latinLetters(text) : text;
+  return latin.replace(CAPITAL_I_FOR_L, '$1l').toLowerCase();
+}
+
+function latinLetters(text: string): string {
   const latin = latinFor();
   return text
     .replace(LUNATE_SIGMA, 'c')
     .normalize('NFKD')
     .replace(ACCENTS, '')
     .replace(INVISIBLE, '')
-    .replace(MAYBE_LOOK_ALIKE, letter => latin.get(letter) ?? letter)
-    .toLowerCase();
+    .replace(MAYBE_LOOK_ALIKE, letter => latin.get(letter) ?? letter);
 }
 
 /** Whether a word mixes alphabets or hides a mark, which honest writing doesn't. */

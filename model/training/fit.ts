@@ -17,6 +17,10 @@ export interface FitSettings {
   dropout: number;
   /** Designed signals learn at this fraction of the rate. */
   signalRate: number;
+  /** Added to every margin while fitting. Below 0, a row is genuine until its features say otherwise. */
+  prior?: number;
+  /** The part of a row's features that one step sees. */
+  viewOf?(features: Features, random: () => number): Features;
 }
 
 const HIGHEST_LEVEL = 45;
@@ -29,6 +33,7 @@ export function fit(
   settings: FitSettings,
 ): Weights {
   const {slots, passes, rate, decay, dropout, signalRate} = settings;
+  const {prior = 0, viewOf} = settings;
   const random = seededRandom(0x2545f491);
   const weights = new Float64Array(slots);
   const squares = new Float64Array(slots).fill(0.1);
@@ -42,15 +47,16 @@ export function fit(
 
   for (let pass = 0; pass < passes; pass++) {
     for (const {features, isScam, importance} of order) {
+      const {signals, gramGroups} = viewOf?.(features, random) ?? features;
       const groups = [
-        {active: kept(features.signals), value: 1, pace: rate * signalRate},
-        ...features.gramGroups.map(({hashes, scale}) => ({
+        {active: kept(signals), value: 1, pace: rate * signalRate},
+        ...gramGroups.map(({hashes, scale}) => ({
           active: kept(hashes),
           value: scale,
           pace: rate,
         })),
       ];
-      let margin = 0;
+      let margin = prior;
       for (const {active, value} of groups) {
         for (const slot of active) {
           margin += ((weights[slot] ?? 0) * value) / (1 - dropout);

@@ -4,6 +4,7 @@ import {program} from 'commander';
 import type {LinearModel} from '../src/linear';
 import {scoreLink} from '../src/scorer';
 import type {Link, ModelScorer, Text} from '../src/subjects';
+import {weighLink} from '../src/weighLink';
 import {report} from './report';
 import {readLinks, readTexts, type Row} from './rows';
 import {trainLinks} from './trainLinks';
@@ -37,8 +38,10 @@ function train(folder: string): void {
   save('weightsForTexts.ts', 'TEXT_MODEL', texts.model);
 
   const devLinks = readLinks(folder, 'dev');
-  const unseenLink = (row: Row<Link>): number =>
-    scoreLink(links.withoutSource(row), row.subject);
+  const unseenLink = (row: Row<Link>): number => {
+    const model = links.withoutSource(row);
+    return scoreLink(model, weighLink(model, row.subject));
+  };
   const unseenText = (row: Row<Text>): number =>
     worstPart(texts.withoutSource(row), row.subject);
   report('Links, source left out', linkRows, unseenLink);
@@ -54,6 +57,7 @@ function train(folder: string): void {
     'Written texts, fold left out',
     onePerLine(writtenTexts()),
     unseenText,
+    row => row.topic,
   );
   report(
     'Written texts beside dev links, fold left out',

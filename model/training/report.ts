@@ -1,16 +1,17 @@
 import type {Row} from './rows';
 
-/** Prints the share of each source's rows that is flagged, and that is rated Scam. */
+/** Prints the share of each group's rows that is flagged, and that is rated Scam. */
 export function report<Subject>(
   title: string,
   rows: readonly Row<Subject>[],
   scoreOf: (row: Row<Subject>) => number,
+  groupOf: (row: Row<Subject>) => string | undefined = row => row.source,
 ): void {
   const scores = new Map<string, number[]>();
   for (const row of rows) {
     const label = row.isScam ? 'scam' : 'genuine';
     const score = scoreOf(row);
-    for (const name of [`${label}, ${row.source}`, `${label}: all`]) {
+    for (const name of [`${label}, ${groupOf(row)}`, `${label}: all`]) {
       const group = scores.get(name) ?? [];
       group.push(score);
       scores.set(name, group);

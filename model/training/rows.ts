@@ -10,7 +10,8 @@ export interface Row<Subject> {
   source: string;
   /** The kind of scam, where the source gives one. */
   type?: string;
-  /** For a written text: the line it was made from, and its share of that line's weight. */
+  /** For a written text: its file's topic, its line, and its share of that line's weight. */
+  topic?: string;
   line?: string;
   share?: number;
 }

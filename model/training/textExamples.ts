@@ -1,20 +1,22 @@
-import type {Features, Weights} from '../src/linear';
+import type {Features} from '../src/linear';
 import {ELSEWHERE, NO_LINK, readLinkCues, type LinkCues} from '../src/linkCues';
-import type {Text} from '../src/subjects';
+import type {Link, Text} from '../src/subjects';
 import {
+  BIAS,
   cueFeatures,
   readWords,
   wordScale,
   type Word,
 } from '../src/textFeatures';
 import {mentionsLink} from '../src/tokens';
+import type {WeighedLink} from '../src/weighLink';
 import type {Example} from './fit';
 import type {Row} from './rows';
 import {WRITTEN} from './written';
 
 export interface TextExample extends Example {
-  /** For a row whose label is doubtful: its wording, as if beside an unknown link. */
-  doubted?: Features;
+  /** For a row whose label is doubtful: its wording alone, and as if beside an unknown link. */
+  doubted?: {alone: Features; linked: Features};
 }
 
 export const CHAT_SOURCE = 'uci';
@@ -23,12 +25,17 @@ const UNKNOWN_LINK: LinkCues = {cues: [ELSEWHERE], traits: []};
 const NOISIEST_TYPES = ['others', 'telecom'];
 /** A shorter lure, such as "This is for you", is harmless without its link. */
 const LONGEST_BARE_LURE = 12;
-const SCAM_ALONE_SHARE = 0.25;
+const SCAM_ALONE_SHARE = 0.1;
 /** Reports with no link are the likeliest to be genuine notices. */
-const LINKLESS_REPORT_SHARE = 0.3;
+const LINKLESS_REPORT_SHARE = 0.1;
+const WORDS_ONLY_SHARE = 0.1;
+const CUES_ONLY_SHARE = 0.1;
 
 function featuresOf(words: readonly Word[], link: LinkCues): Features {
-  const {signals, gramGroups} = cueFeatures(words, link.cues);
+  const {signals, gramGroups} = cueFeatures(words.length, [
+    ...words.flatMap(word => word.cues),
+    ...link.cues,
+  ]);
   const hashes = words.flatMap(word => word.grams);
   return {
     signals: [...signals, ...link.traits],
@@ -36,15 +43,30 @@ function featuresOf(words: readonly Word[], link: LinkCues): Features {
   };
 }
 
+/** Now and then hides all the cues or all the words, so that each learns to decide alone. */
+export function partialView(
+  features: Features,
+  random: () => number,
+): Features {
+  const {signals, gramGroups} = features;
+  const draw = random();
+  if (draw < WORDS_ONLY_SHARE) {
+    return {signals: [BIAS], gramGroups: gramGroups.slice(-1)};
+  }
+  return draw < WORDS_ONLY_SHARE + CUES_ONLY_SHARE
+    ? {signals, gramGroups: gramGroups.slice(0, -1)}
+    : features;
+}
+
 function importanceOf({isScam, source, type, share = 1}: Row<Text>): number {
   if (source === WRITTEN) {
-    return (isScam ? 3 : 4) * share;
+    return (isScam ? 5 : 7) * share;
   }
   if (source === CHAT_SOURCE) {
-    return 0.2;
+    return 0.4;
   }
   if (type === undefined) {
-    return 1;
+    return isScam ? 2 : 1;
   }
   return NOISIEST_TYPES.includes(type) ? 0.2 : 0.5;
 }
@@ -52,7 +74,7 @@ function importanceOf({isScam, source, type, share = 1}: Row<Text>): number {
 /** A row beside its first telling link, and its wording alone, which is scored too. */
 export function textExamples(
   row: Row<Text>,
-  linkWeights: Weights,
+  weigh: (link: Link) => WeighedLink,
 ): TextExample[] {
   const {subject, isScam, source, type} = row;
   const words = readWords(subject);
@@ -60,7 +82,7 @@ export function textExamples(
   const isCutShort = subject.links.length === 0 && mentionsLink(subject.text);
   const link = isCutShort
     ? UNKNOWN_LINK
-    : readLinkCues(linkWeights, subject.links, words)[0];
+    : readLinkCues(subject.links.map(weigh), words)[0];
   const beside = (cues: LinkCues, share: number): Example => ({
     features: featuresOf(words, cues),
     isScam,
@@ -71,7 +93,11 @@ export function textExamples(
     const report = link
       ? beside(link, 1)
       : beside(NO_LINK, LINKLESS_REPORT_SHARE);
-    return [{...report, doubted: featuresOf(words, UNKNOWN_LINK)}];
+    const doubted = {
+      alone: featuresOf(words, NO_LINK),
+      linked: featuresOf(words, UNKNOWN_LINK),
+    };
+    return [{...report, doubted}];
   }
   if (!link) {
     return [beside(NO_LINK, 1)];

@@ -19,7 +19,7 @@ const LIMITS: (Thresholds & {covers(source: string): boolean})[] = [
   {covers: source => source !== WRITTEN, suspicious: 0.008, scam: 0.0008},
   {
     covers: source => ![WRITTEN, CHAT_SOURCE].includes(source),
-    suspicious: 0.025,
+    suspicious: 0.01,
     scam: 0.005,
   },
   {
@@ -28,7 +28,7 @@ const LIMITS: (Thresholds & {covers(source: string): boolean})[] = [
     scam: 0.005,
   },
   // Only the written rows have today's deliveries, surgeries and schools.
-  {covers: source => source === WRITTEN, suspicious: 0.015, scam: 0.002},
+  {covers: source => source === WRITTEN, suspicious: 0.015, scam: 0},
 ];
 
 /** The lowest thresholds that keep every limit. */

@@ -61,7 +61,7 @@ export function trainLinks(rows: readonly Row<Link>[]): TrainedLinks {
     .filter(({isScam, source}) => !isScam && source !== WRITTEN)
     .map(example => ({
       margin: marginOf(unseen(example), example.features),
-      canBlock: example.hasWarningSign,
+      canBlock: example.address.hasWarningSign,
     }));
   const thresholds = {
     suspicious: thresholdFor(

@@ -1,6 +1,7 @@
 import {hashOf, slotOf, type LinearModel} from '../src/linear';
 import {createScorer, wordingMargin} from '../src/scorer';
-import type {ModelScorer, Text} from '../src/subjects';
+import type {Link, ModelScorer, Text} from '../src/subjects';
+import {weighLink, type WeighedLink} from '../src/weighLink';
 import {fitTexts} from './fitTexts';
 import {leavingOut} from './heldOut';
 import type {Row} from './rows';
@@ -32,10 +33,14 @@ export function trainTexts(
   // Some texts carry links from the link data, which the full model knows too well.
   const linkModelFor = ({links: [first]}: Text): LinearModel =>
     first ? links.withoutDomain(first) : links.model;
+  const weigherFor =
+    (text: Text) =>
+    (link: Link): WeighedLink =>
+      weighLink(linkModelFor(text), link);
 
   const written = writtenTexts();
   const examples = [...rows, ...written, ...sharedLinks].flatMap(row =>
-    textExamples(row, linkModelFor(row.subject)).map(example => ({
+    textExamples(row, weigherFor(row.subject)).map(example => ({
       ...example,
       group: groupOf(row),
     })),
@@ -47,9 +52,9 @@ export function trainTexts(
       .map(row => ({
         source: row.source,
         margin: wordingMargin(
-          linkModelFor(row.subject),
           without(groupOf(row)),
           row.subject,
+          weigherFor(row.subject),
         ),
       })),
   );

@@ -15,7 +15,7 @@ const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 const DIGITS = [...'0123456789'];
 const LINK_SLOT = '<link>';
 const LINKS_PER_LINE = 4;
-const SHARED_LINK_SHARE = 0.025;
+const SHARED_LINK_SHARE = 0.03;
 
 function entriesIn(file: string): string[] {
   return linesOf(join(FOLDER, file)).flatMap(line => line.split(' '));
@@ -52,9 +52,12 @@ export function writtenTexts(): Row<Text>[] {
     .sort()
     .flatMap(file => {
       const isScam = file.startsWith('texts-scam');
+      const topic = file.split(/[-.]/)[2];
       const links = entriesIn(`links-${isScam ? 'scam' : 'genuine'}.txt`);
       return linesOf(join(FOLDER, file)).flatMap(line =>
-        rowsOf(line, isScam, () => `https://${filled(links, random)}`),
+        rowsOf(line, isScam, () => `https://${filled(links, random)}`).map(
+          row => ({...row, topic}),
+        ),
       );
     });
 }

@@ -14,6 +14,8 @@ const SCAMS = [
   'Congratulations, you have won £5,000! Call 0909 879 0123 to claim your prize',
   'Hi mum, I broke my phone so this is my new number. I need to pay a bill urgently, can you transfer £400?',
   'Su tarjeta ha sido suspendida. Verifique sus datos en https://clientes-aviso.example/es',
+  'Hi, I recruit for a remote part time job that pays $400 daily, no experience needed. Message me on WhatsApp +1 202 555 0143',
+  'Mamá, perdí mi móvil y este es mi número nuevo. Tengo que pagar algo urgente, ¿me puedes transferir 600?',
 ];
 const GENUINE = [
   '905517 is your Harbor Bank sign-in code. Do not share it with anyone.',
@@ -22,6 +24,7 @@ const GENUINE = [
   'Oak Clinic: your appointment is on Monday at 9:30am. Reply C to confirm.',
   'Mum, the train is late. Start dinner without me x',
   'Try https://example.org, or else (https://example.net).',
+  'Tu pedido está en reparto y llegará hoy antes de las 14:00.',
   'Hola abuela, llegamos el sábado a mediodía.',
   'Привет, я буду дома в семь.',
   '',
@@ -92,6 +95,15 @@ test.each(['', 'This is the bike I told you about', 'Look what I found'])(
   },
 );
 
+test('a flood of ordinary links does not hide an imitation', () => {
+  const notice = 'PayPal: we noticed a new sign-in. Review it at';
+  const imitation = 'https://paypal-review.example/activity';
+  const flood = 'https://townnews.example/sport '.repeat(60);
+  expect(scoreText(`${notice} ${flood}${imitation}`)).toBe(
+    scoreText(`${notice} ${imitation}`),
+  );
+});
+
 test('adding a link never lowers a score', () => {
   fc.assert(
     fc.property(
@@ -134,6 +146,21 @@ test('disguised letters read as plain ones and never lower a score', () => {
     ),
     SEEDED,
   );
+});
+
+test('a capital I inside a word reads as the l that it imitates', () => {
+  expect(plainLetters('PayPaI: I faiIed, eBAY myID')).toBe(
+    'paypal: i failed, ebay myid',
+  );
+});
+
+test('an advert is read with its small print', () => {
+  expect(
+    scoreText(
+      'Congratulations, you are eligible for a cash loan of up to $9,000! Claim it today and receive your funds in minutes. ' +
+        'Open the app, choose Loans and pick your monthly instalments, or ask at your nearest branch. Interest from 9% APR, subject to status. Terms apply. Reply STOP to opt out.',
+    ),
+  ).toBeLessThan(0.5);
 });
 
 test('filler on either side does not hide a scam', () => {
