@@ -1,6 +1,7 @@
 import {isRealEnding} from './hosts';
-import {MAX_HOST_LENGTH, linkAt, type Link} from './links';
+import {linkAt, type Link} from './links';
 import {unique, uniqueBy} from './unique';
+import {MAX_HOST_LENGTH} from './webAddress';
 
 /** Past this depth the remaining layers come off at once, which keeps the work linear. */
 const LAYERS_ONE_BY_ONE = 4;

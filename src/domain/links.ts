@@ -1,9 +1,9 @@
-import {URL as WebAddress} from 'whatwg-url-minimum';
 import type {LinkToScore} from '../ports/Scorer';
-import {isAscii, plainForms, trimEnd, withoutInvisibles} from './characters';
+import {plainForms, trimEnd, withoutInvisibles} from './characters';
 import {domainOf, isAddress} from './hosts';
 import {sharingOf, type Sharing} from './sharedHosts';
 import type {Parsed} from './types';
+import {WEB_SCHEME, parseAddress} from './webAddress';
 
 export interface Link extends LinkToScore {
   /** The path, query and fragment. */
@@ -17,12 +17,6 @@ export interface Link extends LinkToScore {
 export const CLOSING_MARKS = '.,;:!?)}>"\'*’”»…。';
 const OPENING_MARKS = /^[\0- ({<"'*‘“«]+/;
 
-/** DNS allows no more, so a longer name leads nowhere. */
-export const MAX_HOST_LENGTH = 253;
-export const MAX_LABEL_LENGTH = 63;
-
-const WEB_SCHEME = /^https?:/i;
-const HOST_PART = /^https?:[/\\]*(?:[^/\\?#]*@)?([^/\\?#]*)/i;
 /** A colon after a dotted name, or before a port, starts no scheme. */
 const OTHER_SCHEME = /^[a-z][a-z\d+-]*:(?!\d{1,5}(?:[/?#]|$))|^[\w.+-]+:\/\//i;
 const EMAIL = /^[^\s/\\?#@]+@[^\s/\\?#@.]+\.[^\s/\\?#@]+$/;
@@ -41,35 +35,21 @@ export function isEmail(text: string): boolean {
   return EMAIL.test(text);
 }
 
-/** No such name can exist, and encoding one takes quadratic time. */
-function hasOverlongName(address: string): boolean {
-  const name = HOST_PART.exec(address)?.[1] ?? '';
-  return (
-    !isAscii(name) &&
-    plainForms(name)
-      .split(/[.。]/)
-      .some(
-        label => [...label.replace(/[\0-~]+/g, '')].length > MAX_LABEL_LENGTH,
-      )
-  );
-}
-
 /** Reads a whole http or https address as a browser does. */
 export function linkAt(address: string): Link | null {
-  const url = hasOverlongName(address) ? null : WebAddress.parse(address);
+  const url = parseAddress(address);
   const host = trimEnd(url?.hostname ?? '', '.');
-  if (!url || host === '' || !WEB_SCHEME.test(url.protocol)) {
+  if (!url || host === '') {
     return null;
   }
-  const {pathname} = url;
   return {
     kind: 'link',
     href: url.href,
     host,
     domain: domainOf(host),
-    tail: pathname + url.search + url.hash,
-    shared: sharingOf(host, pathname),
-    hidesDestination: url.username !== '' || url.password !== '',
+    tail: url.path + url.afterPath,
+    shared: sharingOf(host, url.path),
+    hidesDestination: url.hasLogin,
   };
 }
 

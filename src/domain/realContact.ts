@@ -1,5 +1,5 @@
 import type {Organisation} from '@kithbell/contract/community';
-import {MAX_LABEL_LENGTH} from './links';
+import {MAX_LABEL_LENGTH} from './webAddress';
 
 /** What an item says and where it leads. Leave out links and numbers known to be Safe. */
 export interface Approach {

@@ -52,22 +52,16 @@ export function createPages(path: Path): Pages {
   async function checkSite(link: Link): Promise<Outcome | null> {
     const site = domainSubject(link);
     const evidence = await checker.evidenceFor([site]);
-    const modelScore = scorer.score(link);
-    const scoredOnce = {score: (): number => modelScore};
-    const {verdict, sources} = linkPart(
-      {...link, forwards: false},
-      evidence,
-      scoredOnce,
-    );
-    if (verdict !== 'scam') {
+    const item = pageItem(link);
+    const [page] = item.links.map(each => linkPart(each, evidence, scorer));
+    if (page?.verdict !== 'scam') {
       return null;
     }
-    const item = pageItem(link);
     const needsLookup =
-      sources.includes('model') ||
+      page.sources.includes('model') ||
       reputation.onWatchList(await checker.hashOf(site));
     const offline = needsLookup && !(await checker.lookUp(subjectsOf(item)));
-    return outcomes.decide('web', judge(item, evidence, scoredOnce, offline));
+    return outcomes.decide('web', judge(item, evidence, scorer, offline));
   }
 
   async function recordStopped({url, at}: StoppedPage): Promise<void> {
