@@ -43,6 +43,21 @@ export function hashOf(text: string, seed = HASH_SEED): number {
   return hash;
 }
 
+/** The hash of every run of three to five characters. */
+export function runHashes(text: string, seed: number): number[] {
+  const hashes: number[] = [];
+  for (let from = 0; from + 3 <= text.length; from++) {
+    let hash = seed;
+    for (let at = from; at < from + 5 && at < text.length; at++) {
+      hash = imul(hash ^ text.charCodeAt(at), HASH_PRIME);
+      if (at - from >= 2) {
+        hashes.push(hash);
+      }
+    }
+  }
+  return hashes;
+}
+
 export function slotOf(hash: number, slots: number): number {
   return (hash >>> 0) % slots;
 }

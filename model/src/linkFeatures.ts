@@ -1,7 +1,8 @@
 import {cheapSuffixes} from './lexicon/hosts';
 import {BRANDS, LURES} from './lexicon/linkWords';
-import {gramScale, hashOf, HASH_SEED, mix, type Features} from './linear';
+import {gramScale, hashOf, HASH_SEED, runHashes, type Features} from './linear';
 import {ADDRESS_SUFFIX, partsOf, type LinkParts} from './linkParts';
+import type {Standing} from './standing';
 import type {Link} from './subjects';
 import {wordFinder} from './wordFinder';
 
@@ -11,6 +12,8 @@ const COUNTRY_SUFFIX =
   /^((com?|org?|net?|ac|edu?|gov?|gob|gv|mil|sch|k12|ltd|nic|gub)\.)?[a-z]{2}$/;
 const PATH_SEED = hashOf('path');
 const SUBDOMAIN_SEED = hashOf('subdomain');
+const MOST_SIGNALS = 1000;
+const signalHashes = new Map<string, number>();
 
 export const SITE_INTERNALS = /wp-(content|includes|admin)|\.well-known/;
 export const brandsIn = wordFinder(BRANDS);
@@ -38,8 +41,11 @@ export interface Address extends LinkParts {
   hasWarningSign: boolean;
 }
 
-export function readLink(link: Link): {features: Features; address: Address} {
-  const parts = partsOf(link);
+export function readLink(
+  link: Link,
+  standing?: Standing,
+): {features: Features; address: Address} {
+  const parts = partsOf(link, standing);
   const {subdomain, name, suffix, path} = parts;
   const kind = suffixKind(suffix);
   const nameBrands = brandsIn(name);
@@ -69,7 +75,7 @@ export function readLink(link: Link): {features: Features; address: Address} {
         letterGrams(subdomain, SUBDOMAIN_SEED),
         pathGrams(path),
       ].map(hashes => ({hashes, scale: gramScale(hashes.length)})),
-      signals: signals.map(signal => hashOf(signal)),
+      signals: signals.map(signalHash),
     },
     address: {
       subdomain,
@@ -85,6 +91,18 @@ export function readLink(link: Link): {features: Features; address: Address} {
         (kind !== 'country' && kind !== 'generic' && subdomainLures > 0),
     },
   };
+}
+
+/** Signals come from a small vocabulary, so each is hashed once. */
+function signalHash(signal: string): number {
+  let hash = signalHashes.get(signal);
+  if (hash === undefined) {
+    hash = hashOf(signal);
+    if (signalHashes.size < MOST_SIGNALS) {
+      signalHashes.set(signal, hash);
+    }
+  }
+  return hash;
 }
 
 function brandPlace(
@@ -126,21 +144,8 @@ function pathSignals(path: string, kind: SuffixKind): string[] {
   ];
 }
 
-/** Every run of three to five characters. */
 function letterGrams(text: string, seed: number): number[] {
-  const padded = `^${text.replace(/\d/g, '0')}$`;
-  const grams: number[] = [];
-  for (let from = 0; from + 3 <= padded.length; from++) {
-    const end = Math.min(from + 5, padded.length);
-    let hash = seed;
-    for (let at = from; at < end; at++) {
-      hash = mix(hash, padded.charCodeAt(at));
-      if (at - from >= 2) {
-        grams.push(hash);
-      }
-    }
-  }
-  return grams;
+  return runHashes(`^${text.replace(/\d/g, '0')}$`, seed);
 }
 
 function pathGrams(path: string): number[] {

@@ -1,4 +1,4 @@
-import {standingOf} from './standing';
+import {standingOf, type Standing} from './standing';
 import type {Link} from './subjects';
 
 export interface LinkParts {
@@ -15,14 +15,17 @@ const OPEN_SUFFIX = '(open)';
 const IP_ADDRESS = /^[\d.]+$|:/;
 const LONGEST_PART = 160;
 
-export function partsOf(link: Link): LinkParts {
+export function partsOf(
+  link: Link,
+  standing: Standing = standingOf(link),
+): LinkParts {
   const {href, host, domain} = link;
   const pathAt = href.indexOf('/', href.indexOf('//') + 2) + 1 || href.length;
   const path = href.slice(pathAt, pathAt + LONGEST_PART).toLowerCase();
   if (IP_ADDRESS.test(host)) {
     return {subdomain: '', name: '', suffix: ADDRESS_SUFFIX, path};
   }
-  if (standingOf(link) === 'open') {
+  if (standing === 'open') {
     return {subdomain: '', name: '', suffix: OPEN_SUFFIX, path};
   }
   const [name = '', ...suffix] = domain.split('.');

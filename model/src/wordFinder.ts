@@ -15,6 +15,9 @@ export function wordFinder(list: string): (text: string) => string[] {
   });
 
   return text => {
+    if (!text) {
+      return [];
+    }
     const byStart = index();
     const found = (text.match(/[a-z]+/g) ?? []).filter(
       run => run.length < SHORTEST_EMBEDDED && byStart.has(run),
