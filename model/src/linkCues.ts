@@ -1,5 +1,5 @@
 import {hashOf} from './linear';
-import {brandsIn, luresIn, SITE_INTERNALS} from './linkFeatures';
+import {brandsIn, isUsualSuffix, luresIn, SITE_INTERNALS} from './linkFeatures';
 import {isNamedIn} from './naming';
 import type {WeighedAddress, WeighedLink} from './weighLink';
 
@@ -79,30 +79,26 @@ function isDressedUp({subdomain, hasLure}: WeighedAddress): boolean {
   return hasLure || brandsIn(subdomain).length > 0;
 }
 
-function hasUsualSuffix({kind}: WeighedAddress): boolean {
-  return kind === 'country' || kind === 'generic';
-}
-
 /** Whether a business might call its own site this. Some do buy a cheap suffix. */
 function isPlain(address: WeighedAddress): boolean {
   const {name, nameBrands, kind} = address;
   const isModest =
     kind === 'cheap' && nameBrands.length === 0 && !name.includes('-');
   return (
-    (hasUsualSuffix(address) || isModest) &&
+    (isUsualSuffix(kind) || isModest) &&
     !isDressedUp(address) &&
     !isImitation(address)
   );
 }
 
 function kindsOf(address: WeighedAddress): string[] {
-  const {path, margin} = address;
+  const {path, kind, margin} = address;
   if (isImitation(address)) {
     return ['throw-away', 'imitation'];
   }
   if (
     isDressedUp(address) ||
-    !hasUsualSuffix(address) ||
+    !isUsualSuffix(kind) ||
     margin > THROW_AWAY_MARGIN
   ) {
     return ['throw-away'];

@@ -32,6 +32,10 @@ export function suffixKind(suffix: string): SuffixKind {
   return suffix.includes('.') ? 'tenant' : 'generic';
 }
 
+export function isUsualSuffix(kind: SuffixKind): boolean {
+  return kind === 'country' || kind === 'generic';
+}
+
 export interface Address extends LinkParts {
   kind: SuffixKind;
   nameBrands: string[];
@@ -88,7 +92,7 @@ export function readLink(
       hasWarningSign:
         (brand !== 'none' && !isLocalSite) ||
         nameLures > 0 ||
-        (kind !== 'country' && kind !== 'generic' && subdomainLures > 0),
+        (!isUsualSuffix(kind) && subdomainLures > 0),
     },
   };
 }

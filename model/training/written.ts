@@ -1,6 +1,6 @@
 import {readdirSync} from 'node:fs';
 import {join} from 'node:path';
-import {suffixKind} from '../src/linkFeatures';
+import {isUsualSuffix, suffixKind} from '../src/linkFeatures';
 import {partsOf} from '../src/linkParts';
 import type {Link, Text} from '../src/subjects';
 import {toLink} from './findLinks';
@@ -108,5 +108,5 @@ export function writtenLinks(rows: readonly Row<Link>[]): Row<Link>[] {
 }
 
 function hasOwnDomain(link: Link): boolean {
-  return ['country', 'generic'].includes(suffixKind(partsOf(link).suffix));
+  return isUsualSuffix(suffixKind(partsOf(link).suffix));
 }
