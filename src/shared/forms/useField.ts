@@ -39,6 +39,13 @@ const REFUSALS: Partial<Record<FieldName, RefusalCode[]>> = {
   email: ['emailInUse'],
 };
 
+function worded<Value, Problem>(
+  checked: {value: Value} | {problem: Problem},
+  describe: (problem: Problem) => string,
+): {value: Value} | {error: string} {
+  return 'value' in checked ? checked : {error: describe(checked.problem)};
+}
+
 export function useCheckedField<Value>(
   check: (text: string) => {value: Value} | {error: string},
   initial = '',
@@ -69,12 +76,13 @@ export function useCheckedField<Value>(
 /** An input whose rules the server shares. */
 export function useField(name: FieldName, initial = ''): Field<string> {
   const {t} = useTranslation();
-  const field = useCheckedField(text => {
-    const checked = checkField(name, text);
-    return 'value' in checked
-      ? checked
-      : {error: t(`common.field.${checked.problem}`, LIMITS)};
-  }, initial);
+  const field = useCheckedField(
+    text =>
+      worded(checkField(name, text), problem =>
+        t(`common.field.${problem}`, LIMITS),
+      ),
+    initial,
+  );
   return {...field, refusals: REFUSALS[name]};
 }
 
@@ -83,10 +91,7 @@ export function useParsedField<Value>(
   parse: (text: string) => Parsed<Value>,
 ): Field<Value> {
   const {t} = useTranslation();
-  return useCheckedField(text => {
-    const parsed = parse(text);
-    return 'value' in parsed
-      ? parsed
-      : {error: describeProblem(t, parsed.problem)};
-  });
+  return useCheckedField(text =>
+    worded(parse(text), problem => describeProblem(t, problem)),
+  );
 }
